@@ -1,0 +1,4 @@
+export type Unsubscribe = () => void;
+
+/** Registers an event listener and returns the function that removes it. */
+export type Subscribe<Payload = void> = (listener: (payload: Payload) => void) => Unsubscribe;
