@@ -33,11 +33,15 @@ struct AudioDevice {
   DeviceKind kind = DeviceKind::kUnknown;
   // The most channels that the device can open, where the system tells.
   std::optional<int> channelCount;
+
+  bool operator==(const AudioDevice&) const = default;
 };
 
 struct DeviceList {
   std::vector<AudioDevice> inputs;
   std::vector<AudioDevice> outputs;
+
+  bool operator==(const DeviceList&) const = default;
 };
 
 // The ids of the devices that audio flows through.
