@@ -5,8 +5,11 @@ import type { Subscribe } from '../state/Subscribe';
 /** The device id that selects whichever device is the system default when `start` runs. */
 export const DEFAULT_DEVICE_ID = '';
 
+export const SAMPLE_RATE_RANGE = { min: 8000, max: 384_000 };
+
 /** `builtIn` is the device's own microphone or speaker. `unknown` where the system does not tell. */
-export type DeviceKind = 'builtIn' | 'wired' | 'usb' | 'bluetooth' | 'unknown';
+export const DEVICE_KINDS = ['builtIn', 'wired', 'usb', 'bluetooth', 'unknown'] as const;
+export type DeviceKind = (typeof DEVICE_KINDS)[number];
 
 export interface AudioDevice {
   id: string;

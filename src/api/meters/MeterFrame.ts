@@ -1,5 +1,8 @@
 export const METER_FLOOR_DB = -120;
 
+/** An input at or below this peak level is too quiet to judge. */
+export const SILENCE_DB = -60;
+
 /** Per-sample means over one frame of the raw inputs, high-passed at 200 Hz. */
 export interface PairStatistics {
   /** Mean of a². */
