@@ -1,0 +1,13 @@
+<resources>
+    <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
+        <item name="colorAccent">@color/accent</item>
+        <item name="android:editTextBackground">@android:color/transparent</item>
+        <item name="android:windowBackground">@color/page</item>
+    </style>
+
+    <style name="LaunchTheme" parent="@style/AppTheme">
+        <item name="android:navigationBarColor">@color/page</item>
+        <item name="android:statusBarColor">@color/page</item>
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+    </style>
+</resources>
