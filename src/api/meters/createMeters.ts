@@ -2,6 +2,7 @@ import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { ProcessorState } from '../processor/ProcessorState';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
+import { type CorrelationReading, NO_CORRELATION, updateCorrelation } from './correlation';
 import { METER_FLOOR_DB, type MeterFrame } from './MeterFrame';
 import { getHeldLevelDb, type PeakHold, updatePeakHold } from './peakHold';
 
@@ -24,6 +25,7 @@ export interface MeterReadings {
   /** Null once frames have stopped. */
   frame: MeterFrame | null;
   levels: Record<MeterId, MeterLevel>;
+  correlation: CorrelationReading;
 }
 
 type Indicators = Record<ClipId | 'monoDetected', boolean>;
@@ -45,6 +47,7 @@ function mapKeys<Key extends string, Value>(keys: readonly Key[], getValue: (key
 export function createMeters(processorState: ReadonlyStore<ProcessorState>): Meters {
   const readings = createStore<MeterReadings>(() => ({
     frame: null,
+    correlation: NO_CORRELATION,
     levels: mapKeys(METER_IDS, () => ({
       barDb: METER_FLOOR_DB,
       holdDb: METER_FLOOR_DB,
@@ -58,7 +61,7 @@ export function createMeters(processorState: ReadonlyStore<ProcessorState>): Met
   let lastUpdateMs = 0;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function updateLevels(frame: MeterFrame | null) {
+  function updateReadings(frame: MeterFrame | null) {
     const nowMs = Date.now();
     const fallDb = (Math.max(0, nowMs - lastUpdateMs) / 1000) * BAR_FALL_DB_PER_SECOND;
     lastUpdateMs = nowMs;
@@ -69,7 +72,8 @@ export function createMeters(processorState: ReadonlyStore<ProcessorState>): Met
       const barDb = Math.max(peakDb, previous[id].barDb - fallDb);
       return { barDb, holdDb: getHeldLevelDb(hold, nowMs), hold };
     });
-    readings.setState({ frame, levels });
+    const correlation = updateCorrelation(readings.getState().correlation, frame);
+    readings.setState({ frame, levels, correlation });
   }
 
   function updateIndicators(frame: MeterFrame | null) {
@@ -84,7 +88,7 @@ export function createMeters(processorState: ReadonlyStore<ProcessorState>): Met
   }
 
   function updateMeters(frame: MeterFrame | null) {
-    updateLevels(frame);
+    updateReadings(frame);
     updateIndicators(frame);
 
     // When frames stop, a timer lets the bars and holds fall to the floor.

@@ -1,0 +1,80 @@
+import { Platform, type StyleProp, TextInput, type TextStyle } from 'react-native';
+import type { Notice } from '../../api/notices/Notice';
+import { type DecibelRange, formatDb, parseDb } from '../../api/processor/decibels';
+import { colors, tw } from '../theme';
+
+// The keyboard must have a minus sign, which iOS number pads lack, in Safari too.
+const KEYBOARD_TYPE = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric',
+  default: 'default',
+} as const);
+
+/** The text of a field that has the focus. */
+export interface Draft {
+  text: string;
+  isEdited: boolean;
+}
+
+interface DecibelFieldProps {
+  /** What the value is, such as "Mid gain". */
+  name: string;
+  valueDb: number;
+  range: DecibelRange;
+  /** The parent keeps the draft, so that it survives when a new layout remounts the field. */
+  draft: Draft | null;
+  onDraftChange: (draft: Draft | null) => void;
+  onCommit: (valueDb: number) => void;
+  /** Says why the typed text was refused or clamped. */
+  onProblem: (notice: Notice) => void;
+  style?: StyleProp<TextStyle>;
+}
+
+export function DecibelField(props: DecibelFieldProps) {
+  const { name, valueDb, range, draft, onDraftChange, onCommit, onProblem, style } = props;
+
+  function commitDraft() {
+    onDraftChange(null);
+    if (!draft?.isEdited) {
+      return;
+    }
+    const parsed = parseDb(draft.text, range);
+    if (!parsed) {
+      onProblem({ title: `${name} needs a number`, advice: 'Type one such as −6 or 3.5.' });
+      return;
+    }
+    if (parsed.wasClamped) {
+      onProblem({
+        title: `${name} stops at ${formatDb(parsed.valueDb)}`,
+        advice: 'That is its limit.',
+      });
+    }
+    onCommit(parsed.valueDb);
+  }
+
+  return (
+    <TextInput
+      aria-label={`${name} in dB`}
+      value={draft?.text ?? formatDb(valueDb)}
+      onFocus={() => onDraftChange(draft ?? { text: formatDb(valueDb), isEdited: false })}
+      onChangeText={text => onDraftChange({ text, isEdited: true })}
+      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onDraftChange(null)}
+      // The return key blurs the field, which commits.
+      onBlur={commitDraft}
+      autoFocus={draft !== null}
+      selectTextOnFocus={!draft?.isEdited}
+      keyboardType={KEYBOARD_TYPE}
+      keyboardAppearance="dark"
+      enterKeyHint="done"
+      autoComplete="off"
+      autoCorrect={false}
+      disableFullscreenUI
+      maxFontSizeMultiplier={1.2}
+      selectionColor={colors.side}
+      style={[
+        tw`h-11 rounded-lg bg-page p-0 text-center font-strong text-[14px] tabular-nums text-text`,
+        style,
+      ]}
+    />
+  );
+}
