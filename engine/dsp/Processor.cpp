@@ -45,6 +45,11 @@ void Processor::changeParameter(std::size_t address, float value) {
   areControlsStale_ = true;
 }
 
+void Processor::setMonoInput(bool isMono) {
+  areControlsStale_ |= isMono != isMonoInput_;
+  isMonoInput_ = isMono;
+}
+
 void Processor::process(const StereoBlock& block) {
   for (std::size_t offset = 0; offset < block.frameCount;) {
     if (areControlsStale_) updateControls();
@@ -66,18 +71,17 @@ MeterFrame Processor::takeMeterFrame() {
   // The largest value of a 16-bit converter, which never reaches 1.
   constexpr float kDeviceClipLevel = 32767.0f / 32768.0f;
   MeterFrame frame = meter_.takeFrame();
-  if (inputSource_ != InputSource::kHost) frame.inputClipLevel = kDeviceClipLevel;
+  if (inputSource_ == InputSource::kDevice) frame.inputClipLevel = kDeviceClipLevel;
   frame.identicalInputs = getMode() == Mode::kDecode && hasSingleMicrophone();
   return frame;
 }
 
 bool Processor::hasSingleMicrophone() const {
-  return inputSource_ == InputSource::kMonoDevice ||
-         (inputSource_ == InputSource::kStereoDevice && meter_.hasIdenticalInputs());
+  return isMonoInput_ || (inputSource_ == InputSource::kDevice && meter_.hasIdenticalInputs());
 }
 
 SideSource Processor::getSideSource() const {
-  if (getMode() != Mode::kDecode) return SideSource::kInputDifference;
+  if (getMode() != Mode::kDecode || isMonoInput_) return SideSource::kInputDifference;
   return isEnabled(kSwapLR) ? SideSource::kInputA : SideSource::kInputB;
 }
 

@@ -15,10 +15,8 @@ inline constexpr int kModeCrossfadeMilliseconds = 20;
 enum class InputSource {
   // A plugin host's track. It is processed exactly as it comes.
   kHost,
-  // Two channels of a device. If they turn out identical, Decode treats them as kMonoDevice.
-  kStereoDevice,
-  // One channel of a device, which the caller passes as both inputs. Decode takes S = 0.
-  kMonoDevice,
+  // A device. Systems deliver mono as two identical channels, so those count as a mono input.
+  kDevice,
 };
 
 // The mid/side processor of every build. It is not thread-safe: once audio runs, every call must
@@ -36,6 +34,9 @@ class Processor {
   void setParameter(std::size_t address, float value) {
     if (address < kParameterCount && value != parameters_[address]) changeParameter(address, value);
   }
+
+  // Declares that the caller passes one channel as both inputs. Decode takes it as M with S = 0.
+  void setMonoInput(bool isMono);
 
   void process(const StereoBlock& block);
 
@@ -59,6 +60,7 @@ class Processor {
   const Kernels kernels_ = selectKernels();
   const InputSource inputSource_;
   int sampleRate_;
+  bool isMonoInput_ = false;
   bool hasStarted_ = false;
   bool areControlsStale_ = true;
   bool isGliding_ = false;

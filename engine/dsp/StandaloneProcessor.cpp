@@ -26,8 +26,9 @@ void clampAndScaleOutput(const StereoBlock block, GetGains getGains) {
 StandaloneProcessor::StandaloneProcessor(int sampleRate, int inputChannelCount)
     : sampleRate_(sampleRate),
       stereoImageMeter_(sampleRate),
-      processor_(sampleRate,
-                 inputChannelCount == 1 ? InputSource::kMonoDevice : InputSource::kStereoDevice) {}
+      processor_(sampleRate, InputSource::kDevice) {
+  processor_.setMonoInput(inputChannelCount == 1);
+}
 
 void StandaloneProcessor::setPairAnalysisEnabled(bool enabled) {
   if (!enabled) {

@@ -8,6 +8,7 @@ interface Exports {
   destroyInstance(pointer: number): void;
   createPlugin(sampleRate: number): number;
   setPluginParameter(pointer: number, address: number, value: number): void;
+  setMonoInput(pointer: number, isMono: boolean): void;
   processPlugin(pointer: number, frameCount: number): number;
   createStandalone(sampleRate: number, inputChannelCount: number): number;
   setStandaloneParameter(pointer: number, address: number, value: number): void;
@@ -16,7 +17,7 @@ interface Exports {
   processStandalone(pointer: number, frameCount: number): number;
 }
 
-export interface Processor {
+interface Processor {
   setParameter(address: number, value: number): void;
   /**
    * Processes up to 4,096 frames; all four arrays have one length. About 30 times a second it
@@ -29,6 +30,11 @@ export interface Processor {
     outputB: Float32Array,
   ): Float32Array | null;
   destroy(): void;
+}
+
+export interface PluginProcessor extends Processor {
+  /** Declares that both inputs are one channel, which Decode then takes as the mid alone. */
+  setMonoInput(isMono: boolean): void;
 }
 
 export interface StandaloneProcessor extends Processor {
@@ -50,9 +56,13 @@ export class ProcessorModule {
     this.exports._initialize();
   }
 
-  createPlugin(sampleRate: number): Processor {
+  createPlugin(sampleRate: number): PluginProcessor {
     const { createPlugin, setPluginParameter, processPlugin } = this.exports;
-    return this.wrapInstance(createPlugin(sampleRate), setPluginParameter, processPlugin);
+    const pointer = createPlugin(sampleRate);
+    return {
+      ...this.wrapInstance(pointer, setPluginParameter, processPlugin),
+      setMonoInput: isMono => this.exports.setMonoInput(pointer, isMono),
+    };
   }
 
   createStandalone(sampleRate: number, inputChannelCount: number): StandaloneProcessor {

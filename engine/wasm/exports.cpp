@@ -53,6 +53,10 @@ WASM_EXPORT void setPluginParameter(Processor* processor, std::size_t address, f
   processor->setParameter(address, value);
 }
 
+WASM_EXPORT void setMonoInput(Processor* processor, bool isMono) {
+  processor->setMonoInput(isMono);
+}
+
 WASM_EXPORT std::size_t processPlugin(Processor* processor, std::size_t frameCount) {
   return processBuffers(*processor, frameCount);
 }
