@@ -11,7 +11,13 @@ export function createSharedConfig(mode: string): UserConfig {
     define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-    build: { target: 'es2022', emptyOutDir: true },
+    // A test limits the gzipped size of the scripts.
+    build: {
+      target: 'es2022',
+      emptyOutDir: true,
+      license: { fileName: 'third-party-licenses.md' },
+      chunkSizeWarningLimit: 1000,
+    },
     worker: { format: 'es' },
   };
 }

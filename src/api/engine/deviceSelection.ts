@@ -1,6 +1,11 @@
 import type { InputNumbers } from '../processor/channelLabels';
 import type { Session } from '../session/Session';
-import { type AudioDevice, DEFAULT_DEVICE_ID, type StreamInfo } from './AudioEngine';
+import {
+  type AudioDevice,
+  DEFAULT_DEVICE_ID,
+  type DeviceList,
+  type StreamInfo,
+} from './AudioEngine';
 
 export type DeviceIdentity = Pick<AudioDevice, 'id' | 'name' | 'kind'>;
 
@@ -34,6 +39,13 @@ export function resolveDeviceId(saved: DeviceIdentity, devices: AudioDevice[]): 
   }
   const matches = devices.filter(({ name, kind }) => name === saved.name && kind === saved.kind);
   return (matches.find(({ id }) => id === saved.id) ?? matches[0])?.id ?? null;
+}
+
+export function isStreamConnected(
+  { input, output }: StreamInfo,
+  { inputs, outputs }: DeviceList,
+): boolean {
+  return resolveDeviceId(input, inputs) !== null && resolveDeviceId(output, outputs) !== null;
 }
 
 /** Returns the input numbers of each channel pair. An odd last channel is a pair with itself. */

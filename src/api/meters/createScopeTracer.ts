@@ -2,7 +2,7 @@ import type { MeterFrame } from './MeterFrame';
 
 /** Sound below this magnitude, −66 dBFS, is not enlarged further, so noise stays a dot. */
 const MIN_FULL_SCALE = 0.0005;
-const ZOOM_IN_DB_PER_SECOND = 12;
+const ZOOM_IN_DB_PER_SECOND = 30;
 
 /**
  * Returns a function that turns a frame into an SVG path within `radius` of the origin. Mid points

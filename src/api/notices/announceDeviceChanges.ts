@@ -1,6 +1,6 @@
-import type { AudioEngine, DeviceList, StreamInfo } from '../engine/AudioEngine';
+import type { AudioEngine } from '../engine/AudioEngine';
 import type { Monitor } from '../engine/createMonitor';
-import { resolveDeviceId } from '../engine/deviceSelection';
+import { isStreamConnected } from '../engine/deviceSelection';
 import type { Unsubscribe } from '../state/Subscribe';
 import type { BriefNotices } from './createBriefNotices';
 import { DISCONNECTED_TITLE } from './getStatusNotice';
@@ -15,10 +15,6 @@ const REPLACED_NOTICE: Notice = {
   title: DISCONNECTED_TITLE,
   advice: 'Another is in use now. Check it before you unmute.',
 };
-
-function isConnected({ input, output }: StreamInfo, { inputs, outputs }: DeviceList): boolean {
-  return resolveDeviceId(input, inputs) !== null && resolveDeviceId(output, outputs) !== null;
-}
 
 /** When a stream reopens by itself, says briefly why the sound has not come back. */
 export function announceDeviceChanges(
@@ -37,7 +33,7 @@ export function announceDeviceChanges(
     if (!stream || stream === previous.stream) {
       return;
     }
-    if (previous.lastStream && !isConnected(previous.lastStream, devices)) {
+    if (previous.lastStream && !isStreamConnected(previous.lastStream, devices)) {
       notices.show(REPLACED_NOTICE);
     } else if (wasSelfMuted) {
       notices.show(SELF_MUTED_NOTICE);

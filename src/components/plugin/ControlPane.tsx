@@ -4,7 +4,7 @@ import type { Notice } from '../../api/notices/Notice';
 import type { PluginController } from '../../api/PluginController';
 import type { InputNumbers } from '../../api/processor/channelLabels';
 import { tw } from '../theme';
-import { getArrangement, type Size } from './layout';
+import { getArrangement, ONE_ROW_MIN_WIDTH, type Size } from './layout';
 import { ModeMenu } from './ModeMenu';
 import { RegularPanel } from './RegularPanel';
 import { StackedPanel } from './StackedPanel';
@@ -41,7 +41,13 @@ export function ControlPane(props: ControlPaneProps) {
       case 'strip':
         return <StripPanel {...panelProps} />;
       default:
-        return <RegularPanel {...panelProps} isShort={arrangement === 'short'} />;
+        return (
+          <RegularPanel
+            {...panelProps}
+            isShort={arrangement === 'short'}
+            isNarrow={size.width < ONE_ROW_MIN_WIDTH}
+          />
+        );
     }
   }
 

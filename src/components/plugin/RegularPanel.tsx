@@ -13,10 +13,11 @@ interface RegularPanelProps {
   controller: PluginController;
   /** Puts each strip's buttons beside its fader. */
   isShort: boolean;
+  isNarrow: boolean;
   hasMeterPairs: boolean;
 }
 
-export function RegularPanel({ controller, isShort, hasMeterPairs }: RegularPanelProps) {
+export function RegularPanel({ controller, isShort, isNarrow, hasMeterPairs }: RegularPanelProps) {
   function renderStrip(strip: StripId) {
     const title = (
       <Text variant="label" color={strip} style={tw`py-0.5 text-center uppercase`}>
@@ -40,6 +41,7 @@ export function RegularPanel({ controller, isShort, hasMeterPairs }: RegularPane
     <View
       style={tw.style(
         'flex-1 flex-row gap-1.5 rounded-xl bg-panel p-2',
+        !isShort && !isNarrow && 'px-5 py-3',
         isShort ? 'min-h-34' : 'min-h-70',
       )}
     >

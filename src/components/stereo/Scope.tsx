@@ -20,14 +20,14 @@ export function Scope({ meters }: { meters: Meters }) {
   return (
     <Drawing label="Stereo scope" viewBox="-510 -510 1020 1020">
       <Circle r={500} fill={colors.page} stroke={colors.line} strokeWidth={7} />
-      <Path d={AXES_PATH} stroke={colors.line} strokeWidth={6} />
-      <DrawingLabel x={-425} y={-425} fontSize={76}>
+      <Path d={AXES_PATH} stroke={colors.line} strokeWidth={5} />
+      <DrawingLabel x={-425} y={-425} fontSize={68}>
         L
       </DrawingLabel>
-      <DrawingLabel x={425} y={-425} fontSize={76}>
+      <DrawingLabel x={425} y={-425} fontSize={68}>
         R
       </DrawingLabel>
-      <G stroke={colors.level} strokeWidth={7} strokeLinejoin="bevel">
+      <G stroke={colors.level} strokeWidth={5} strokeLinejoin="bevel">
         <ScopeTrace ref={traceRef} />
       </G>
     </Drawing>

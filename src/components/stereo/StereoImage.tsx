@@ -4,13 +4,16 @@ import type { SessionStore } from '../../api/session/loadSession';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { useWindowRect } from '../hinge/useWindowRect';
+import type { Size } from '../plugin/layout';
 import { tw } from '../theme';
 import { CorrelationMeter } from './CorrelationMeter';
-import { PickupSummary } from './PickupSummary';
+import { PickupAngles } from './PickupAngles';
+import { PickupPicture } from './PickupPicture';
 import { Scope } from './Scope';
 
-const MIN_HEIGHT_FOR_TITLE = 360;
-const MIN_WIDTH_FOR_MICROPHONE_ANGLE = 250;
+const TALL_MIN_HEIGHT = 380;
+const COLUMNS_MIN_WIDTH = 290;
+const MICROPHONE_ANGLE_MIN_WIDTH = 250;
 
 interface StereoImageProps {
   controller: PluginController;
@@ -19,12 +22,53 @@ interface StereoImageProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Two halves, side by side or one over the other: the pair's pickup, and the measured signal. */
+/** The pair's pickup and the measured signal, arranged for the shape of the space. */
 export function StereoImage({ controller, session, onCheckPair, style }: StereoImageProps) {
   const [rect, measureProps] = useWindowRect();
-  const { width = 0, height = 0 } = rect ?? {};
-  const isRow = width > 0.8 * height;
-  const halfWidth = isRow ? width / 2 : width;
+
+  function renderContent({ width, height }: Size) {
+    const hasColumns = width >= COLUMNS_MIN_WIDTH && width > 0.8 * height;
+    const source = { parameters: controller.parameters, session };
+    const picture = <PickupPicture {...source} />;
+    const angles = (
+      <PickupAngles
+        {...source}
+        showsMicrophoneAngle={width / (hasColumns ? 2 : 1) >= MICROPHONE_ANGLE_MIN_WIDTH}
+      />
+    );
+    const checkButton = <Button label="Check pair" onPress={onCheckPair} style={tw`mt-1.5`} />;
+    const scope = <Scope meters={controller.meters} />;
+    const correlation = <CorrelationMeter meters={controller.meters} />;
+
+    if (hasColumns) {
+      return (
+        <View style={tw`flex-1 flex-row gap-4`}>
+          <View style={tw`flex-1`}>
+            {picture}
+            {angles}
+            {checkButton}
+          </View>
+          <View style={tw`flex-1`}>
+            {scope}
+            <View style={tw`h-18.5`}>{correlation}</View>
+          </View>
+        </View>
+      );
+    }
+    const isTall = height >= TALL_MIN_HEIGHT;
+    return (
+      <>
+        <View style={tw`flex-1 flex-row gap-1`}>
+          {scope}
+          {!isTall && picture}
+        </View>
+        <View style={tw.style(isTall ? 'mb-4' : 'mb-1')}>{correlation}</View>
+        {isTall && picture}
+        {angles}
+        {checkButton}
+      </>
+    );
+  }
 
   return (
     <View
@@ -33,29 +77,12 @@ export function StereoImage({ controller, session, onCheckPair, style }: StereoI
       aria-label="Stereo image"
       style={[tw`rounded-xl bg-panel p-3`, style]}
     >
-      {height >= MIN_HEIGHT_FOR_TITLE && (
+      {rect && rect.height >= TALL_MIN_HEIGHT && (
         <Text variant="section" style={tw`mb-2`}>
           Stereo image
         </Text>
       )}
-      {rect && (
-        <View style={tw.style('flex-1 gap-4', isRow && 'flex-row')}>
-          <View style={tw`flex-1 gap-1.5`}>
-            <PickupSummary
-              parameters={controller.parameters}
-              session={session}
-              showsMicrophoneAngle={halfWidth >= MIN_WIDTH_FOR_MICROPHONE_ANGLE}
-            />
-            <Button label="Check pair" onPress={onCheckPair} />
-          </View>
-          <View style={tw`flex-1 gap-1`}>
-            <Scope meters={controller.meters} />
-            <View style={isRow && tw`h-18.5`}>
-              <CorrelationMeter meters={controller.meters} />
-            </View>
-          </View>
-        </View>
-      )}
+      {rect && renderContent(rect)}
     </View>
   );
 }

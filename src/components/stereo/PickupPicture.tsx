@@ -1,0 +1,15 @@
+import { Drawing } from './Drawing';
+import { PairSymbol } from './PairSymbol';
+import { PickupDrawing } from './PickupDrawing';
+import { type PickupSource, usePickup } from './usePickup';
+
+export function PickupPicture(source: PickupSource) {
+  const pickup = usePickup(source);
+  return pickup ? (
+    <PickupDrawing pickup={pickup} />
+  ) : (
+    <Drawing label="A mid/side pair" viewBox="-130 -150 260 230">
+      <PairSymbol strokeWidth={3} fillOpacity={0.12} />
+    </Drawing>
+  );
+}
