@@ -188,6 +188,21 @@ describe('open', () => {
   });
 });
 
+describe('latency', () => {
+  test('is the 96 input frames plus the 384 output frames at 48 kHz', () => {
+    expect(runHarness(openStream())).toContain('latency 0.010000');
+  });
+
+  test('is absent outside the low-latency path', () => {
+    expect(runHarness('refuseLowLatencyInput', openStream())).toContain('latency none');
+  });
+
+  test('is absent for a Bluetooth output', () => {
+    const lines = runHarness(addDevice('output', { id: 2, kind: 'BLUETOOTH' }), openStream());
+    expect(lines).toContain('latency none');
+  });
+});
+
 describe('close', () => {
   test('closes the stream before ending the session', () => {
     expect(runHarness(openStream(), 'close').slice(-2)).toEqual([

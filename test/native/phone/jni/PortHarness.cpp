@@ -62,6 +62,7 @@ struct PrintingListener final : AudioPortListener {
 PrintingListener listener;
 DuplexStream::Options streamOptions;
 int inputSampleRate = 48000;
+std::optional<int> inputLatencyFrames = 96;
 
 struct FakeDuplexStream final : DuplexStream {
   std::variant<StreamFormat, StartFailure> open(StreamDirection direction,
@@ -69,9 +70,11 @@ struct FakeDuplexStream final : DuplexStream {
                                                 int channelCount) override {
     const bool isInput = direction == StreamDirection::kInput;
     printLine("stream open", isInput ? "input" : "output");
-    if (isInput)
-      return StreamFormat{deviceId.value_or(kDefaultInputId), channelCount, inputSampleRate, 96};
-    return StreamFormat{deviceId.value_or(kDefaultOutputId), channelCount, 48000, 192};
+    if (isInput) {
+      return StreamFormat{deviceId.value_or(kDefaultInputId), channelCount, inputSampleRate, 96,
+                          inputLatencyFrames};
+    }
+    return StreamFormat{deviceId.value_or(kDefaultOutputId), channelCount, 48000, 192, 384};
   }
   std::optional<StartFailure> start(AudioCallback&) override { return std::nullopt; }
   void close() override { printLine("stream close"); }
@@ -113,6 +116,7 @@ void openPort(AudioPort& port, std::istream& arguments) {
   printLine("granted output", stream.output.id, "channels", stream.outputChannelCount);
   printLine("granted rate", stream.sampleRate, "buffer", stream.bufferFrames, "inputBurst",
             stream.inputBurstFrames);
+  printLine("latency", stream.latencySeconds ? std::to_string(*stream.latencySeconds) : "none");
   printLine("unprocessed", streamOptions.supportsUnprocessedInput ? "true" : "false");
   printLine("route", port.getRoute().inputId, port.getRoute().outputId);
 }
@@ -137,6 +141,7 @@ void runCommand(const std::string& command) {
   if (name == "removeHingeListener") return display.setHingeListener(nullptr);
   if (name == "enableWakeLock") return display.setWakeLockEnabled(true);
   if (name == "disableWakeLock") return display.setWakeLockEnabled(false);
+  if (name == "refuseLowLatencyInput") return inputLatencyFrames.reset();
   if (name == "setInputSampleRate" && arguments >> inputSampleRate) return;
   throw std::invalid_argument("Invalid command: " + command);
 }
