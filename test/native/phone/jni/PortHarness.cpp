@@ -1,4 +1,6 @@
 // Calls the Android ports as the engine does, with a fake in place of Oboe. See PortHarness.kt.
+#include <jni.h>
+
 #include <deque>
 #include <iostream>
 #include <memory>
@@ -9,7 +11,6 @@
 #include <utility>
 
 #include "AndroidAudioPort.h"
-#include "JavaObject.h"
 #include "JniDisplayPort.h"
 
 namespace twolobe {
@@ -146,24 +147,12 @@ void runCommand(const std::string& command) {
   throw std::invalid_argument("Invalid command: " + command);
 }
 
-void runPortCommand(JNIEnv* env, jclass, jstring command) {
-  const char* characters = env->GetStringUTFChars(command, nullptr);
-  // Like the engine's control thread, this thread is not attached to the VM.
-  std::thread(runCommand, std::string(characters)).join();
-  env->ReleaseStringUTFChars(command, characters);
-}
-
 }  // namespace
 }  // namespace twolobe
 
-JNIEXPORT jint JNICALL JNI_OnLoad(JavaVM* vm, void*) {
-  using namespace twolobe;
-  JNIEnv* env = nullptr;
-  vm->GetEnv(reinterpret_cast<void**>(&env), JNI_VERSION_1_6);
-  JniAudioSystem::registerNatives(env);
-  JniDisplayPort::registerNatives(env);
-  registerNativeMethods(
-      env, "PortHarnessKt",
-      {describeNativeMethod("runPortCommand", "(Ljava/lang/String;)V", runPortCommand)});
-  return JNI_VERSION_1_6;
+extern "C" JNIEXPORT void Java_PortHarnessKt_runPortCommand(JNIEnv* env, jclass, jstring command) {
+  const char* characters = env->GetStringUTFChars(command, nullptr);
+  // Like the engine's control thread, this thread is not attached to the VM.
+  std::thread(twolobe::runCommand, std::string(characters)).join();
+  env->ReleaseStringUTFChars(command, characters);
 }
