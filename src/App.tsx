@@ -33,7 +33,7 @@ function useStandaloneApp({ engine, storage, hinge, wakeLock }: Services) {
     // iOS also reports 'inactive', under a system alert for example, while the app stays visible.
     const subscription = AppState.addEventListener('change', state => {
       if (state !== 'inactive') {
-        app?.monitor.setForeground(state === 'active');
+        app?.setForeground(state === 'active');
       }
     });
     return () => subscription.remove();

@@ -71,7 +71,8 @@ void DeviceEngine::start(StartRequest request, Completion<StartResult> complete)
   controlThread_->postTask([this, request, complete, requestId = beginRequest()] {
     closeStream();
     const StartResult result = openStream(request, requestId);
-    isAwaitingDevice_ = std::holds_alternative<StartFailure>(result);
+    retryOn_ =
+        std::holds_alternative<StartFailure>(result) ? RetryOn::kAnyChange : RetryOn::kNothing;
     complete(result);
   });
 }
@@ -80,7 +81,7 @@ void DeviceEngine::stop(Completion<> complete) {
   beginRequest();
   controlThread_->postTask([this, complete] {
     closeStream();
-    isAwaitingDevice_ = false;
+    retryOn_ = RetryOn::kNothing;
     complete();
   });
 }
@@ -109,7 +110,7 @@ void DeviceEngine::onStreamLost(DeviceLossReason reason) {
 
 void DeviceEngine::onInterruptionEnded() {
   controlThread_->postTask([this] {
-    if (isAwaitingDevice_) listener_.onDeviceBack();
+    if (retryOn_ != RetryOn::kNothing) listener_.onDeviceBack();
   });
 }
 
@@ -120,7 +121,7 @@ void DeviceEngine::onDevicesChanged() {
     const DeviceList devices = port_->listDevices();
     if (std::exchange(reportedDevices_, devices) == devices) return;
     listener_.onDevicesChanged();
-    if (isAwaitingDevice_) listener_.onDeviceBack();
+    if (retryOn_ == RetryOn::kAnyChange) listener_.onDeviceBack();
   });
 }
 
@@ -147,7 +148,8 @@ void DeviceEngine::handleLoss(DeviceLossReason reason) {
   if (!wasRunning) return;
   controlThread_->postTask([this, reason] {
     closeStream();
-    isAwaitingDevice_ = true;
+    retryOn_ =
+        reason == DeviceLossReason::kInterrupted ? RetryOn::kInterruptionEnd : RetryOn::kAnyChange;
     listener_.onDeviceLost(reason);
   });
 }

@@ -109,7 +109,9 @@ class DeviceEngine final : private AudioPortListener {
   // Control thread only.
   std::unique_ptr<StreamCallback> stream_;
   std::optional<DeviceList> reportedDevices_;
-  bool isAwaitingDevice_ = false;
+  // What will make the engine emit `onDeviceBack`.
+  enum class RetryOn { kNothing, kInterruptionEnd, kAnyChange };
+  RetryOn retryOn_ = RetryOn::kNothing;
 
   // Shared so that a permission prompt answered after the engine is gone has somewhere to post.
   const std::shared_ptr<TaskThread> controlThread_ = std::make_shared<TaskThread>();

@@ -18,6 +18,7 @@ export interface StandaloneApp {
   controller: PluginController;
   diagnosis: InputDiagnosis;
   appliedWiring: AppliedWiring;
+  setForeground(isForeground: boolean): void;
   /** Stops the engine and removes every listener from it. */
   dispose(): void;
 }
@@ -65,6 +66,11 @@ export async function loadStandaloneApp(services: Services): Promise<StandaloneA
     controller,
     diagnosis,
     appliedWiring: createAppliedWiring(controller, monitor),
+    setForeground(isForeground) {
+      // In the background Android queues view updates without applying them, so the queue would grow.
+      meters.setPaused(!isForeground);
+      monitor.setForeground(isForeground);
+    },
     dispose: () => cleanups.forEach(cleanUp => cleanUp()),
   };
 }

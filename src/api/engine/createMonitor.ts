@@ -158,7 +158,9 @@ export function createMonitor(engine: AudioEngine, session: SessionStore): Monit
     deviceEventCount += 1;
     emptyStreamCount = 0;
     void refreshDevices();
-    retryIfFailed();
+    if (getStatus() !== 'interrupted') {
+      retryIfFailed();
+    }
   }
 
   function handlePermission(permission: MicrophonePermission) {

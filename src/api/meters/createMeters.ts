@@ -37,6 +37,8 @@ export interface Meters {
   indicators: ReadonlyStore<Indicators>;
   addFrame(frame: MeterFrame): void;
   clearClips(ids: readonly ClipId[]): void;
+  /** While paused, `readings` stands still. Clips still latch. */
+  setPaused(paused: boolean): void;
 }
 
 function mapKeys<Key extends string, Value>(keys: readonly Key[], getValue: (key: Key) => Value) {
@@ -58,6 +60,7 @@ export function createMeters(processorState: ReadonlyStore<ProcessorState>): Met
     ...mapKeys(CLIP_IDS, () => false),
     monoDetected: false,
   }));
+  let isPaused = false;
   let lastUpdateMs = 0;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -88,11 +91,14 @@ export function createMeters(processorState: ReadonlyStore<ProcessorState>): Met
   }
 
   function updateMeters(frame: MeterFrame | null) {
-    updateReadings(frame);
+    clearTimeout(idleTimer);
     updateIndicators(frame);
+    if (isPaused) {
+      return;
+    }
+    updateReadings(frame);
 
     // When frames stop, a timer lets the bars and holds fall to the floor.
-    clearTimeout(idleTimer);
     const { levels } = readings.getState();
     if (frame || METER_IDS.some(id => levels[id].holdDb > METER_FLOOR_DB)) {
       const delayMs = frame ? FRAME_TIMEOUT_MS : IDLE_UPDATE_INTERVAL_MS;
@@ -110,5 +116,14 @@ export function createMeters(processorState: ReadonlyStore<ProcessorState>): Met
     }
   });
 
-  return { readings, indicators, addFrame: updateMeters, clearClips };
+  return {
+    readings,
+    indicators,
+    addFrame: updateMeters,
+    clearClips,
+    setPaused(paused) {
+      isPaused = paused;
+      updateMeters(null);
+    },
+  };
 }

@@ -33,7 +33,8 @@ export function FaderSlider({ parameters, strip, isVertical }: FaderSliderProps)
   return (
     <View
       accessible
-      role="slider"
+      // VoiceOver lets a swipe adjust only this role; a browser reads it as "slider".
+      accessibilityRole="adjustable"
       aria-label={`${name} gain`}
       aria-orientation={isVertical ? 'vertical' : 'horizontal'}
       aria-valuemin={GAIN_RANGE.minDb}

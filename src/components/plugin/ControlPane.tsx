@@ -54,6 +54,7 @@ export function ControlPane(props: ControlPaneProps) {
   return (
     <View style={tw`flex-1`}>
       <ScrollView
+        nestedScrollEnabled
         alwaysBounceVertical={false}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

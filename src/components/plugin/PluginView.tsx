@@ -39,6 +39,7 @@ export function PluginView({ hinge = null, meterPaneContent, style, ...content }
     >
       {split && (
         <ScrollView
+          nestedScrollEnabled
           alwaysBounceVertical={false}
           style={[tw`shrink-0 grow-0`, { flexBasis: split.firstSize }]}
           contentContainerStyle={tw`grow gap-2 p-2`}
