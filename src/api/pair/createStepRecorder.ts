@@ -1,5 +1,5 @@
 import { type MeterFrame, type PairStatistics, SILENCE_DB } from '../meters/MeterFrame';
-import { averageStatistics, getTotalEnergy } from './pairStatistics';
+import { averageStatistics } from './pairStatistics';
 
 export const COUNTDOWN_SECONDS = 3;
 const SOUND_SECONDS = 2;
@@ -21,11 +21,17 @@ export type StepProgress =
   | { phase: 'recorded'; recording: StepRecording }
   | { phase: 'undecided'; reason: 'silence' | 'clipping' };
 
+/** Each input has its own quietest moments: a lull in the wind on one can hold speech on the other. */
 function estimateBackground(frames: PairStatistics[]): PairStatistics {
-  const sorted = [...frames].sort(
-    (first, second) => getTotalEnergy(first) - getTotalEnergy(second),
-  );
-  return averageStatistics(sorted.slice(0, Math.ceil(frames.length * QUIETEST_SHARE)));
+  function averageQuietest(getLevel: (frame: PairStatistics) => number) {
+    const sorted = [...frames].sort((first, second) => getLevel(first) - getLevel(second));
+    return averageStatistics(sorted.slice(0, Math.ceil(frames.length * QUIETEST_SHARE)));
+  }
+  return {
+    energyA: averageQuietest(frame => frame.energyA).energyA,
+    energyB: averageQuietest(frame => frame.energyB).energyB,
+    crossProduct: averageQuietest(frame => frame.energyA * frame.energyB).crossProduct,
+  };
 }
 
 function isSound(frame: MeterFrame, statistics: PairStatistics, background: PairStatistics) {

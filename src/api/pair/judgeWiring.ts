@@ -5,6 +5,9 @@ import type { Wiring } from './Wiring';
 
 const MIN_RISE_DB = 3;
 const MIN_CORRELATION = 0.5;
+const MIN_CROSS_PRODUCT_RATIO = 1.5;
+const CLEAN_SNR_DB = 25;
+const MIN_SNR_ADVANTAGE_DB = 4.5;
 /** A measurement must also be this many standard errors from zero. */
 const MIN_STANDARD_ERRORS = 4;
 const JACKKNIFE_BLOCK_COUNT = 10;
@@ -17,6 +20,8 @@ const DEAD_INPUT_DB = 35;
 
 export type JudgementFailure = 'inputADead' | 'inputBDead' | 'noMovement' | 'unclear';
 
+type EnergyField = 'energyA' | 'energyB';
+
 interface Estimate {
   value: number;
   variance: number;
@@ -24,7 +29,7 @@ interface Estimate {
 
 function subtractBackground(frames: PairStatistics[], background: PairStatistics): PairStatistics {
   const mean = averageStatistics(frames);
-  const subtractEnergy = (field: 'energyA' | 'energyB') =>
+  const subtractEnergy = (field: EnergyField) =>
     Math.max(
       mean[field] - background[field],
       BACKGROUND_UNCERTAINTY * background[field],
@@ -68,6 +73,25 @@ function isSignificant({ value, variance }: Estimate): boolean {
   return Math.abs(value) >= MIN_STANDARD_ERRORS * Math.sqrt(variance);
 }
 
+/**
+ * A gust in step 1 can make the side look like the mid. A talker in front, though, stands further
+ * above the background in the true mid than in the side, whatever their sensitivities.
+ */
+function isTalkerClearerInMid({ soundFrames, background }: StepRecording, isMidInputB: boolean) {
+  const mean = averageStatistics(soundFrames);
+  const getSnrDb = (field: EnergyField) => 10 * Math.log10(mean[field] / background[field]);
+  const midSnrDb = getSnrDb(isMidInputB ? 'energyB' : 'energyA');
+  const sideSnrDb = getSnrDb(isMidInputB ? 'energyA' : 'energyB');
+  return midSnrDb >= CLEAN_SNR_DB || midSnrDb >= sideSnrDb + MIN_SNR_ADVANTAGE_DB;
+}
+
+/** Wind and echo are unrelated in the two inputs, so only a move raises their cross product. */
+function hasCrossProductRisen(front: StepRecording, left: StepRecording): boolean {
+  const getMagnitude = (step: StepRecording) =>
+    Math.abs(averageStatistics(step.soundFrames).crossProduct);
+  return getMagnitude(left) >= MIN_CROSS_PRODUCT_RATIO * getMagnitude(front);
+}
+
 export function hasIdenticalInputs({ soundFrames }: StepRecording): boolean {
   const mean = averageStatistics(soundFrames);
   const differenceEnergy = getTotalEnergy(mean) - 2 * mean.crossProduct;
@@ -89,15 +113,15 @@ export function judgeWiring(front: StepRecording, left: StepRecording): Wiring |
     value: leftBalance.value - frontBalance.value,
     variance: leftBalance.variance + frontBalance.variance,
   };
-  if (Math.abs(riseOfInputB.value) < MIN_RISE_DB) {
+  if (Math.abs(riseOfInputB.value) < MIN_RISE_DB || !hasCrossProductRisen(front, left)) {
     return 'noMovement';
   }
   const correlation = estimateMeasure(left, getCorrelation);
+  const areLeadsCrossed = riseOfInputB.value < 0;
   const isClear =
     Math.abs(correlation.value) >= MIN_CORRELATION &&
     isSignificant(correlation) &&
-    isSignificant(riseOfInputB);
-  return isClear
-    ? { areLeadsCrossed: riseOfInputB.value < 0, isReversed: correlation.value < 0 }
-    : 'unclear';
+    isSignificant(riseOfInputB) &&
+    isTalkerClearerInMid(front, areLeadsCrossed);
+  return isClear ? { areLeadsCrossed, isReversed: correlation.value < 0 } : 'unclear';
 }
