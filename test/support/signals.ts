@@ -35,3 +35,15 @@ export function concatenateSignals(...parts) {
   }
   return samples;
 }
+
+export function interleave(channels) {
+  return new Float32Array(2 * channels[0].length).map(
+    (_, index) => channels[index % 2][index >> 1],
+  );
+}
+
+export function deinterleave(samples) {
+  return [0, 1].map(channel =>
+    new Float32Array(samples.length >> 1).map((_, frame) => samples[2 * frame + channel]),
+  );
+}
