@@ -1,0 +1,20 @@
+import { chromium } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
+    PROGRAM_NAMES.map(name => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+export function launchChromium(options = {}) {
+  return chromium.launch({ executablePath: findChromium(), ...options });
+}
