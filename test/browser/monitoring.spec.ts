@@ -1,5 +1,5 @@
-import { extractTone, getNullDb, getPeakDb } from '../support/measurements';
-import { concatenateSignals, toDecibels } from '../support/signals';
+import { extractTone, getNullDb, getPeakDb, getPeriodicNullDb } from '../support/measurements';
+import { concatenateSignals, decodeMidSide, toDecibels } from '../support/signals';
 import { recordOutput } from './support/audioProbe';
 import {
   clickButtons,
@@ -29,18 +29,10 @@ test('unmuted Decode gives L = M + S and R = M − S to −120 dBFS', async ({ o
   await selectMode(page, 'Decode');
   await clickButtons(page, 'Output muted');
 
-  // The recording starts at an unknown frame of the tones' common period.
-  const [mid, side] = createTones();
-  async function measureBestNullDb() {
-    const [left, right] = await recordOutput(page);
-    const nullsDb = Array.from({ length: 441 }, (_, offset) => {
-      const decode = sign =>
-        left.map((_, index) => mid[offset + index] + sign * side[offset + index]);
-      return Math.max(getNullDb(left, decode(1)), getNullDb(right, decode(-1)));
-    });
-    return Math.min(...nullsDb);
-  }
-  await expect.poll(measureBestNullDb).toBeLessThan(-120);
+  const expected = decodeMidSide(createTones());
+  await expect
+    .poll(async () => getPeriodicNullDb(await recordOutput(page), expected, CAPTURE_RATE / 100))
+    .toBeLessThan(-120);
 });
 
 for (const [mode, expectedAmplitudes] of [

@@ -12,6 +12,18 @@ export function getNullDb(actual, expected) {
   return getPeakDb(Float64Array.from(actual).map((sample, index) => sample - expected[index]));
 }
 
+/** The null of a two-channel recording that starts at an unknown frame of a periodic signal. */
+export function getPeriodicNullDb(recording, expected, periodFrames) {
+  const nullsDb = Array.from({ length: periodFrames }, (_, offset) =>
+    max(
+      ...recording.map((samples, channel) =>
+        getNullDb(samples, expected[channel].subarray(offset)),
+      ),
+    ),
+  );
+  return Math.min(...nullsDb);
+}
+
 function getBesselI0(x) {
   let sum = 1;
   for (let k = 1, term = 1; k < 60; k++) {

@@ -47,3 +47,7 @@ export function deinterleave(samples) {
     new Float32Array(samples.length >> 1).map((_, frame) => samples[2 * frame + channel]),
   );
 }
+
+export function decodeMidSide([mid, side]) {
+  return [1, -1].map(sign => mid.map((sample, index) => sample + sign * side[index]));
+}

@@ -132,8 +132,10 @@ export class AudioGraph {
       { signal },
     );
 
+    // On Linux, Chromium does not tell which devices are the defaults.
+    const inputLabel = granted.deviceId === 'default' ? 'System input' : track.label;
     const stream = {
-      input: toAudioDevice(input ?? { deviceId: DEFAULT_DEVICE_ID, label: track.label }),
+      input: toAudioDevice(input ?? { deviceId: DEFAULT_DEVICE_ID, label: inputLabel }),
       output: toAudioDevice(output ?? { deviceId: DEFAULT_DEVICE_ID, label: 'System output' }),
       inputChannelPair: 0,
       inputChannelCount,
