@@ -14,7 +14,7 @@ import { useMainNotice } from './useMainNotice';
 
 export function MainScreen({ navigation }: ScreenProps<'Main'>) {
   const app = useApp();
-  const { monitor, controller, session, services } = app;
+  const { monitor, controller, services } = app;
   const hinge = use(HingeContext);
   const { status, stream } = useStore(monitor.state);
   const openSetup = () => navigation.navigate('AudioSetup');
@@ -45,8 +45,7 @@ export function MainScreen({ navigation }: ScreenProps<'Main'>) {
         }
         renderStereoImage={style => (
           <StereoImage
-            controller={controller}
-            session={session}
+            app={app}
             onCheckPair={() => navigation.navigate('PairCheck')}
             style={style}
           />

@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { getInputNumbers } from '../api/engine/deviceSelection';
 import { createPairCheck } from '../api/pair/createPairCheck';
 import { PairCheckSheet } from '../components/pair/PairCheckSheet';
-import { useApp } from './AppContext';
+import { HingeContext, useApp } from './AppContext';
 import type { ScreenProps } from './routes';
 import { SheetScreen } from './SheetScreen';
 
@@ -14,6 +14,7 @@ export function PairCheckScreen({ navigation }: ScreenProps<'PairCheck'>) {
   const { services, monitor, appliedWiring } = useApp();
   const [check] = useState(() => createPairCheck(services.engine, monitor));
   const lastStream = useStore(monitor.state, state => state.lastStream);
+  const hinge = use(HingeContext);
   const { height } = useWindowDimensions();
 
   useEffect(() => {
@@ -26,7 +27,7 @@ export function PairCheckScreen({ navigation }: ScreenProps<'PairCheck'>) {
       <PairCheckSheet
         check={check}
         inputNumbers={lastStream ? getInputNumbers(lastStream) : [1, 2]}
-        isShort={height < SHORT_WINDOW_HEIGHT}
+        isShort={height < SHORT_WINDOW_HEIGHT || hinge?.orientation === 'horizontal'}
         onApply={wiring => {
           appliedWiring.apply(wiring);
           navigation.goBack();

@@ -1,7 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { SinglePane } from '../components/hinge/SinglePane';
+import { HingePanes } from '../components/hinge/HingePanes';
 import { tw } from '../components/theme';
 import { HingeContext } from './AppContext';
 
@@ -15,7 +15,7 @@ export function SheetScreen({ children }: { children: ReactNode }) {
       style={tw`flex-1 bg-scrim`}
     >
       <SafeAreaView style={tw`flex-1`}>
-        <SinglePane hinge={use(HingeContext)}>{children}</SinglePane>
+        <HingePanes hinge={use(HingeContext)} renderMainPane={() => children} />
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

@@ -45,7 +45,7 @@ export function Sheet({ title, onClose, isBusy, children }: SheetProps) {
         onAccessibilityEscape={onClose}
         style={tw`max-h-full w-full max-w-130 rounded-2xl border border-line bg-panel`}
       >
-        <View style={tw`flex-row items-center justify-between py-2 pl-4 pr-2`}>
+        <View style={tw`flex-row items-center justify-between px-4 pb-2 pt-3`}>
           <Text variant="title" role="heading">
             {title}
           </Text>

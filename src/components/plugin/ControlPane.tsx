@@ -31,7 +31,7 @@ interface ControlPaneProps extends ControlPaneContent {
 export function ControlPane(props: ControlPaneProps) {
   const { controller, onOpenPresets, size, hasMeterPairs } = props;
   const [isModeMenuOpen, setIsModeMenuOpen] = useState(false);
-  const arrangement = getArrangement(size);
+  const arrangement = getArrangement(size, hasMeterPairs);
 
   function renderPanel() {
     const panelProps = { controller, hasMeterPairs };

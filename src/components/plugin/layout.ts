@@ -7,6 +7,7 @@ const REGULAR_MIN_SIZE: Size = { width: 400, height: 260 };
 const STACKED_MIN_HEIGHT = 444;
 const TALL_MIN_HEIGHT = 490;
 const STRIP_MIN_WIDTH = 480;
+const TALL_PANE_MIN_WIDTH = 290;
 
 /** From this width the Regular toolbar is one row, and a strip's buttons fit beside its fader. */
 export const ONE_ROW_MIN_WIDTH = 580;
@@ -17,7 +18,11 @@ export const ONE_ROW_MIN_WIDTH = 580;
  */
 export type Arrangement = 'stacked' | 'strip' | 'tall' | 'short';
 
-export function getArrangement({ width, height }: Size): Arrangement {
+export function getArrangement({ width, height }: Size, hasMeterPairs: boolean): Arrangement {
+  // Without the input and output meters, vertical faders also fit a narrow pane.
+  if (!hasMeterPairs && width >= TALL_PANE_MIN_WIDTH && height >= TALL_MIN_HEIGHT) {
+    return 'tall';
+  }
   if (width < REGULAR_MIN_SIZE.width || height < REGULAR_MIN_SIZE.height) {
     return width >= STRIP_MIN_WIDTH ? 'strip' : 'stacked';
   }

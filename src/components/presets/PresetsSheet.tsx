@@ -59,7 +59,7 @@ export function PresetsSheet({ presets, onClose }: PresetsSheetProps) {
               label="Save current as…"
               tone="primary"
               onPress={() => setPage({ name: 'save' })}
-              style={tw`m-2`}
+              style={tw`mx-4 mb-4 mt-2`}
             />
           </>
         );

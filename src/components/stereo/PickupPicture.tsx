@@ -1,10 +1,11 @@
+import type { StandaloneApp } from '../../api/loadStandaloneApp';
 import { Drawing } from './Drawing';
 import { PairSymbol } from './PairSymbol';
 import { PickupDrawing } from './PickupDrawing';
-import { type PickupSource, usePickup } from './usePickup';
+import { usePickup } from './usePickup';
 
-export function PickupPicture(source: PickupSource) {
-  const pickup = usePickup(source);
+export function PickupPicture({ app }: { app: StandaloneApp }) {
+  const pickup = usePickup(app);
   return pickup ? (
     <PickupDrawing pickup={pickup} />
   ) : (

@@ -1,6 +1,5 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import type { PluginController } from '../../api/PluginController';
-import type { SessionStore } from '../../api/session/loadSession';
+import type { StandaloneApp } from '../../api/loadStandaloneApp';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { useWindowRect } from '../hinge/useWindowRect';
@@ -16,29 +15,28 @@ const COLUMNS_MIN_WIDTH = 290;
 const MICROPHONE_ANGLE_MIN_WIDTH = 250;
 
 interface StereoImageProps {
-  controller: PluginController;
-  session: SessionStore;
+  app: StandaloneApp;
   onCheckPair: () => void;
   style: StyleProp<ViewStyle>;
 }
 
 /** The pair's pickup and the measured signal, arranged for the shape of the space. */
-export function StereoImage({ controller, session, onCheckPair, style }: StereoImageProps) {
+export function StereoImage({ app, onCheckPair, style }: StereoImageProps) {
   const [rect, measureProps] = useWindowRect();
 
   function renderContent({ width, height }: Size) {
     const hasColumns = width >= COLUMNS_MIN_WIDTH && width > 0.8 * height;
-    const source = { parameters: controller.parameters, session };
-    const picture = <PickupPicture {...source} />;
+
+    const picture = <PickupPicture app={app} />;
     const angles = (
       <PickupAngles
-        {...source}
+        app={app}
         showsMicrophoneAngle={width / (hasColumns ? 2 : 1) >= MICROPHONE_ANGLE_MIN_WIDTH}
       />
     );
     const checkButton = <Button label="Check pair" onPress={onCheckPair} style={tw`mt-1.5`} />;
-    const scope = <Scope meters={controller.meters} />;
-    const correlation = <CorrelationMeter meters={controller.meters} />;
+    const scope = <Scope meters={app.controller.meters} />;
+    const correlation = <CorrelationMeter meters={app.controller.meters} />;
 
     if (hasColumns) {
       return (

@@ -1,17 +1,16 @@
 import { useStore } from 'zustand';
+import type { StandaloneApp } from '../../api/loadStandaloneApp';
 import { getPickup, type Pickup } from '../../api/pair/pickup';
-import type { ParameterController } from '../../api/processor/ParameterController';
-import type { SessionStore } from '../../api/session/loadSession';
-
-export interface PickupSource {
-  parameters: ParameterController;
-  session: SessionStore;
-}
 
 /** Returns null outside Decode, where the input is not a microphone pair. */
-export function usePickup({ parameters, session }: PickupSource): Pickup | null {
-  const state = useStore(parameters.state);
+export function usePickup({ controller, session, appliedWiring }: StandaloneApp): Pickup | null {
+  const state = useStore(controller.parameters.state);
   const midPattern = useStore(session.state, saved => saved.midPattern);
   const sideSensitivityDb = useStore(session.state, saved => saved.sideSensitivityDb);
-  return state.mode === 'decode' ? getPickup(state, midPattern, sideSensitivityDb) : null;
+  // Where the pair check found the pair reversed, Invert side is what puts left on the left.
+  const isReversed = useStore(appliedWiring.state, ({ wiring }) => wiring?.isReversed ?? false);
+  const sideInvert = state.sideInvert !== isReversed;
+  return state.mode === 'decode'
+    ? getPickup({ ...state, sideInvert }, midPattern, sideSensitivityDb)
+    : null;
 }
