@@ -1,17 +1,11 @@
-import { appendFileSync, cpSync, readdirSync, readFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
+import { appendFileSync, cpSync } from 'node:fs';
 import { extractTone } from '../support/measurements';
 import { recordOutput } from './support/audioProbe';
 import { clickButtons, getButton, selectMode, waitForMeters } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { CAPTURE_RATE, MID_HZ } from './support/microphone';
+import { getGzippedScriptBytes, readScripts } from './support/scripts';
 import { serveDirectory } from './support/serveDirectory';
-
-function readScripts(directory) {
-  return readdirSync(directory, { recursive: true })
-    .filter(name => name.endsWith('.js'))
-    .map(name => readFileSync(`${directory}/${name}`, 'utf8'));
-}
 
 function waitForServiceWorker(page) {
   return page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -91,9 +85,5 @@ test('the production builds hold nothing from dev/ or test/', () => {
 });
 
 test('the app’s scripts are at most 300 kB gzipped', () => {
-  const byteCount = readScripts('dist/web').reduce(
-    (sum, script) => sum + gzipSync(script).length,
-    0,
-  );
-  expect(byteCount).toBeLessThanOrEqual(300_000);
+  expect(getGzippedScriptBytes('dist/web')).toBeLessThanOrEqual(300_000);
 });

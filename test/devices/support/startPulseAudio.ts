@@ -42,6 +42,14 @@ export async function startPulseAudio() {
     await setTimeout(20);
   }
 
+  function startPlayer(outputName) {
+    return startProcess('pacat', [
+      ...STREAM_FORMAT,
+      `--device=${outputName}`,
+      '--latency-msec=200',
+    ]);
+  }
+
   /** Returns the function that unplugs the device. */
   function loadModule(...args) {
     const moduleIndex = runPactl('load-module', ...args);
@@ -70,13 +78,15 @@ export async function startPulseAudio() {
         `master=${feedName}.monitor`,
       ),
 
+    async playOnce(outputName, channels) {
+      const player = startPlayer(outputName);
+      player.stdin.end(Buffer.from(interleave(channels).buffer));
+      await once(player, 'exit');
+    },
+
     playLoop(outputName, channels) {
       const bytes = Buffer.from(interleave(channels).buffer);
-      const player = startProcess('pacat', [
-        ...STREAM_FORMAT,
-        `--device=${outputName}`,
-        '--latency-msec=200',
-      ]);
+      const player = startPlayer(outputName);
       // Stopping the player breaks the pipe.
       player.stdin.on('error', () => {});
       new Readable({
