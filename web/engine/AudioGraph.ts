@@ -118,14 +118,13 @@ export class AudioGraph {
     this.node = node;
     this.setSettings(this.settings);
     this.reportLossOn(node, 'processorerror', 'stalled');
-    context
-      .createMediaStreamSource(new MediaStream([track]))
-      .connect(node)
-      .connect(context.destination);
+    node.connect(context.destination);
     const failure = await this.waitForFirstFrame(context, node);
     if (failure) {
       return failure;
     }
+    // Input that queued up while the worklet was starting would remain as delay, so it joins last.
+    context.createMediaStreamSource(new MediaStream([track])).connect(node);
     context.addEventListener(
       'statechange',
       () => context.state !== 'running' && this.listener.onLost('interrupted'),
