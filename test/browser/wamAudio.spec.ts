@@ -6,7 +6,7 @@ import { renderWithWasm } from '../processor/support/renderWithWasm';
 import { getClickDb, getNullDb, getPeakDb } from '../support/measurements';
 import { createConstant, createNoise, createSine } from '../support/signals';
 import { expect, test } from './support/fixtures';
-import { openHostPage } from './support/wamHost';
+import { openHostPage } from './support/openHostPage';
 
 const NOISE = [createNoise(4800, 0.9, 1), createNoise(4800, 0.9, 2)];
 const createState = changes => ({ ...DEFAULT_STATE, ...changes });

@@ -15,7 +15,7 @@ import {
 } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { serveDirectory } from './support/serveDirectory';
-import { openHostPage } from './support/wamHost';
+import { openHostPage } from './support/openHostPage';
 
 const ALL_CHANGED_STATE = format1.presets[0].state;
 

@@ -1,4 +1,4 @@
-import { Platform, type StyleProp, TextInput, type TextStyle } from 'react-native';
+import { Platform, type StyleProp, TextInput, View, type ViewStyle } from 'react-native';
 import type { Notice } from '../../api/notices/Notice';
 import { type DecibelRange, formatDb, parseDb } from '../../api/processor/decibels';
 import { colors, tw } from '../theme';
@@ -27,7 +27,7 @@ interface DecibelFieldProps {
   onCommit: (valueDb: number) => void;
   /** Says why the typed text was refused or clamped. */
   onProblem: (notice: Notice) => void;
-  style?: StyleProp<TextStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function DecibelField(props: DecibelFieldProps) {
@@ -52,29 +52,29 @@ export function DecibelField(props: DecibelFieldProps) {
     onCommit(parsed.valueDb);
   }
 
+  // The input is out of the flow, so that a changing value does not lay the whole screen out again.
   return (
-    <TextInput
-      aria-label={`${name} in dB`}
-      value={draft?.text ?? formatDb(valueDb)}
-      onFocus={() => onDraftChange(draft ?? { text: formatDb(valueDb), isEdited: false })}
-      onChangeText={text => onDraftChange({ text, isEdited: true })}
-      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onDraftChange(null)}
-      // The return key blurs the field, which commits.
-      onBlur={commitDraft}
-      autoFocus={draft !== null}
-      selectTextOnFocus={!draft?.isEdited}
-      keyboardType={KEYBOARD_TYPE}
-      keyboardAppearance="dark"
-      enterKeyHint="done"
-      autoComplete="off"
-      autoCorrect={false}
-      disableFullscreenUI
-      maxFontSizeMultiplier={1.2}
-      selectionColor={colors.side}
-      style={[
-        tw`h-11 rounded-lg bg-page p-0 text-center font-strong text-[14px] tabular-nums text-text`,
-        style,
-      ]}
-    />
+    <View style={[tw`h-11`, style]}>
+      <TextInput
+        aria-label={`${name} in dB`}
+        value={draft?.text ?? formatDb(valueDb)}
+        onFocus={() => onDraftChange(draft ?? { text: formatDb(valueDb), isEdited: false })}
+        onChangeText={text => onDraftChange({ text, isEdited: true })}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onDraftChange(null)}
+        // The return key blurs the field, which commits.
+        onBlur={commitDraft}
+        autoFocus={draft !== null}
+        selectTextOnFocus={!draft?.isEdited}
+        keyboardType={KEYBOARD_TYPE}
+        keyboardAppearance="dark"
+        enterKeyHint="done"
+        autoComplete="off"
+        autoCorrect={false}
+        disableFullscreenUI
+        maxFontSizeMultiplier={1.2}
+        selectionColor={colors.side}
+        style={tw`absolute inset-0 h-full w-full rounded-lg bg-page p-0 text-center font-strong text-[14px] tabular-nums text-text`}
+      />
+    </View>
   );
 }

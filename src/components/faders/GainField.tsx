@@ -1,4 +1,4 @@
-import type { StyleProp, TextStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import type { Notice } from '../../api/notices/Notice';
 import type { PluginController } from '../../api/PluginController';
@@ -14,7 +14,7 @@ const PROBLEM_DURATION_MS = 3000;
 interface GainFieldProps {
   controller: PluginController;
   strip: StripId;
-  style: StyleProp<TextStyle>;
+  style: StyleProp<ViewStyle>;
 }
 
 export function GainField({ controller: { parameters, notices }, strip, style }: GainFieldProps) {

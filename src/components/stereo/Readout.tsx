@@ -12,11 +12,17 @@ interface ReadoutProps {
 export function Readout({ label, value, isWarning }: ReadoutProps) {
   const color = isWarning ? 'notice' : undefined;
   return (
-    <View accessible testID={label} style={tw`h-6 flex-row items-center justify-between gap-1`}>
-      <Text variant="caption" color={color} numberOfLines={1} style={tw`shrink`}>
+    <View accessible testID={label} style={tw`h-6 justify-center`}>
+      <Text variant="caption" color={color} numberOfLines={1} style={tw`pr-9`}>
         {label}
       </Text>
-      <Text variant="label" color={color} isFigure>
+      {/* Out of the flow, a changing figure does not lay the whole screen out again. */}
+      <Text
+        variant="label"
+        color={color}
+        isFigure
+        style={tw`absolute right-0 top-0.5 h-5 w-14 overflow-hidden text-right`}
+      >
         {value ?? '–'}
       </Text>
     </View>
