@@ -65,7 +65,7 @@ export async function loadStandaloneApp(services: Services): Promise<StandaloneA
     monitor,
     controller,
     diagnosis,
-    appliedWiring: createAppliedWiring(controller, monitor),
+    appliedWiring: createAppliedWiring(controller, monitor, session),
     setForeground(isForeground) {
       // In the background Android queues view updates without applying them, so the queue would grow.
       meters.setPaused(!isForeground);

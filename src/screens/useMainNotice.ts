@@ -12,7 +12,8 @@ export function useMainNotice(app: StandaloneApp, openSetup: () => void): Notice
   const routing = useRouting(app.controller.parameters);
   const faults = useStore(app.diagnosis.faults);
   const isMono = useStore(app.controller.meters.indicators, state => state.monoDetected);
-  const { wiring, isUndoneByPreset } = useStore(app.appliedWiring.state);
+  const wiring = useStore(app.session.state, saved => saved.checkedWiring);
+  const isUndoneByPreset = useStore(app.appliedWiring.isUndoneByPreset);
 
   const { stream } = monitorState;
   if (!stream) {

@@ -1,7 +1,7 @@
 import { createPairCheck } from '../../src/api/pair/createPairCheck';
 import { DEFAULT_PRESET } from '../../src/api/presets/Preset';
 import { DEFAULT_STATE } from '../../src/api/processor/ProcessorState';
-import { launchApp } from '../support/launchApp';
+import { flushPromises, launchApp } from '../support/launchApp';
 
 const WIRING = { areLeadsCrossed: true, isReversed: true };
 
@@ -10,7 +10,7 @@ beforeEach(async () => {
   app = await launchApp();
 });
 
-const isUndoneByPreset = () => app.appliedWiring.state.getState().isUndoneByPreset;
+const isUndoneByPreset = () => app.appliedWiring.isUndoneByPreset.getState();
 
 test('Apply selects Decode, corrects the wiring and keeps the gains', () => {
   app.parameters.setParameters({
@@ -36,6 +36,14 @@ test('a preset that undoes the verdict is flagged until the verdict is restored'
   expect(isUndoneByPreset()).toBe(true);
   app.appliedWiring.apply(WIRING);
   expect(isUndoneByPreset()).toBe(false);
+});
+
+test('the verdict outlasts a relaunch', async () => {
+  app.appliedWiring.apply(WIRING);
+  await flushPromises();
+  app = await launchApp({ storage: app.storage });
+  app.presets.load(DEFAULT_PRESET);
+  expect(isUndoneByPreset()).toBe(true);
 });
 
 test('a deliberate edit is not flagged', () => {

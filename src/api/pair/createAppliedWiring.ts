@@ -1,56 +1,55 @@
 import { createStore } from 'zustand/vanilla';
-import type { StreamInfo } from '../engine/AudioEngine';
 import type { Monitor } from '../engine/createMonitor';
 import type { PluginController } from '../PluginController';
 import { commitEdit } from '../processor/ParameterController';
+import type { SessionStore } from '../session/loadSession';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { correctsWiring, getWiringCorrection, type Wiring } from './Wiring';
 
-interface AppliedWiringState {
-  /** The pair check's last applied verdict, until the input changes. */
-  wiring: Wiring | null;
-  isUndoneByPreset: boolean;
-}
-
+/** Applies a verdict of the pair check, and keeps it in the session until the input changes. */
 export interface AppliedWiring {
-  state: ReadonlyStore<AppliedWiringState>;
+  isUndoneByPreset: ReadonlyStore<boolean>;
   apply(wiring: Wiring): void;
-}
-
-/** Compares names and not ids, which change on replugging. */
-function isSameInput(first: StreamInfo | null, second: StreamInfo | null): boolean {
-  return (
-    first?.input.name === second?.input.name && first?.inputChannelPair === second?.inputChannelPair
-  );
 }
 
 export function createAppliedWiring(
   { parameters, presets }: PluginController,
   monitor: Monitor,
+  session: SessionStore,
 ): AppliedWiring {
-  const state = createStore<AppliedWiringState>(() => ({ wiring: null, isUndoneByPreset: false }));
+  const isUndoneByPreset = createStore(() => false);
 
   function isUndone() {
-    const { wiring } = state.getState();
-    return wiring !== null && !correctsWiring(parameters.state.getState(), wiring);
+    const { checkedWiring } = session.state.getState();
+    return checkedWiring !== null && !correctsWiring(parameters.state.getState(), checkedWiring);
   }
 
-  presets.onLoaded(() => state.setState({ isUndoneByPreset: isUndone() }));
-  parameters.state.subscribe(() => {
-    if (state.getState().isUndoneByPreset && !isUndone()) {
-      state.setState({ isUndoneByPreset: false });
-    }
-  });
-  monitor.state.subscribe((next, previous) => {
-    if (!isSameInput(next.lastStream, previous.lastStream)) {
-      state.setState({ wiring: null, isUndoneByPreset: false });
+  presets.onLoaded(() => isUndoneByPreset.setState(isUndone()));
+  parameters.state.subscribe(() => isUndoneByPreset.setState(wasUndone => wasUndone && isUndone()));
+  monitor.state.subscribe(({ stream }) => {
+    const checked = session.state.getState().checkedWiring;
+    // Names are compared, and not ids, which change on replugging.
+    const isOtherInput =
+      stream &&
+      checked &&
+      (stream.input.name !== checked.inputName ||
+        stream.inputChannelPair !== checked.inputChannelPair);
+    if (isOtherInput) {
+      void session.update({ checkedWiring: null });
+      isUndoneByPreset.setState(false);
     }
   });
 
   return {
-    state,
+    isUndoneByPreset,
     apply(wiring) {
-      state.setState({ wiring });
+      const { lastStream } = monitor.state.getState();
+      const checkedWiring = lastStream && {
+        ...wiring,
+        inputName: lastStream.input.name,
+        inputChannelPair: lastStream.inputChannelPair,
+      };
+      void session.update({ checkedWiring });
       commitEdit(parameters, getWiringCorrection(wiring));
     },
   };

@@ -29,6 +29,15 @@ const SessionSchema = v.object({
     v.minValue(SIDE_SENSITIVITY_RANGE.minDb),
     v.maxValue(SIDE_SENSITIVITY_RANGE.maxDb),
   ),
+  // The pair check's last applied verdict, and the input that it holds for.
+  checkedWiring: v.nullable(
+    v.object({
+      areLeadsCrossed: v.boolean(),
+      isReversed: v.boolean(),
+      inputName: v.string(),
+      inputChannelPair: v.number(),
+    }),
+  ),
   loadedPresetId: v.string(),
   lastState: ProcessorStateSchema,
 });
@@ -47,6 +56,7 @@ export const DEFAULT_SESSION: Session = {
   bufferFrames: null,
   midPattern: 'cardioid',
   sideSensitivityDb: 0,
+  checkedWiring: null,
   loadedPresetId: DEFAULT_PRESET.id,
   lastState: DEFAULT_STATE,
 };
