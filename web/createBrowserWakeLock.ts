@@ -6,9 +6,11 @@ export function createBrowserWakeLock(): WakeLock {
 
   function updateLock() {
     void sentinel?.then(lock => lock?.release());
-    // A browser may refuse, in battery saver for example; the screen then sleeps as usual.
+    // A browser may lack the API or refuse, as in battery saver; the screen then sleeps as usual.
     sentinel =
-      isEnabled && !document.hidden ? navigator.wakeLock.request('screen').catch(() => null) : null;
+      isEnabled && !document.hidden
+        ? navigator.wakeLock?.request('screen').catch(() => null)
+        : null;
   }
 
   // The browser releases the lock whenever the page is hidden.

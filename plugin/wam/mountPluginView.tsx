@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import type { PluginController } from '../../src/api/PluginController';
@@ -13,7 +13,7 @@ import type { TwolobeNode } from './TwolobeNode';
 // The view fills the host's slot, and is 620 × 520 in a slot that has no size of its own.
 const HOST_STYLE = `
   :host { all: initial; display: block; position: relative; height: 100%; color-scheme: dark;
-    contain: strict; contain-intrinsic-size: 620px 520px; }
+    direction: ltr; contain: strict; contain-intrinsic-size: 620px 520px; }
   :host > div { position: absolute; inset: 0; display: flex; }`;
 
 registerFonts();
@@ -37,12 +37,22 @@ function PluginRoot({ controller, restoreProblem }: PluginRootProps) {
     <GestureHandlerRootView style={tw`flex-1`}>
       <PluginView controller={controller} onOpenPresets={() => setArePresetsOpen(true)} />
       {arePresetsOpen && (
-        <View style={tw`absolute inset-0 bg-scrim`}>
+        <ScrollView
+          style={tw`absolute inset-0 bg-scrim`}
+          contentContainerStyle={tw`h-full min-h-76`}
+        >
           <PresetsSheet presets={controller.presets} onClose={() => setArePresetsOpen(false)} />
-        </View>
+        </ScrollView>
       )}
     </GestureHandlerRootView>
   );
+}
+
+/** A host cannot see that a key went to a text field in here, and would take it for a shortcut. */
+function keepKeyFromHost(event: Event) {
+  if (event.target instanceof HTMLInputElement || event.defaultPrevented) {
+    event.stopPropagation();
+  }
 }
 
 /** Renders the view in a shadow root of `element`, and returns the function that unmounts it. */
@@ -51,6 +61,7 @@ export function mountPluginView(element: HTMLElement, props: PluginRootProps): (
   styleSheet.replaceSync(HOST_STYLE);
   const shadowRoot = element.attachShadow({ mode: 'open' });
   shadowRoot.adoptedStyleSheets = [styleSheet];
+  shadowRoot.addEventListener('keydown', keepKeyFromHost);
   return mountComponent(
     () => <PluginRoot {...props} />,
     shadowRoot.appendChild(document.createElement('div')),

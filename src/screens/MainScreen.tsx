@@ -21,8 +21,8 @@ export function MainScreen({ navigation }: ScreenProps<'Main'>) {
   const notice = useMainNotice(app, openSetup);
 
   // The sheets leave the meters in view; Audio Setup covers them.
-  const isCovered = useNavigationState(state => state.routes.at(-1)?.name === 'AudioSetup');
-  const showsLiveMeters = status === 'running' && !isCovered;
+  const topScreen = useNavigationState(state => state.routes.at(-1)?.name);
+  const showsLiveMeters = status === 'running' && topScreen !== 'AudioSetup';
   useEffect(() => {
     services.wakeLock.setEnabled(showsLiveMeters);
     return () => services.wakeLock.setEnabled(false);
@@ -31,7 +31,12 @@ export function MainScreen({ navigation }: ScreenProps<'Main'>) {
   const { canOpenSettings } = services.engine.capabilities;
   return (
     <SafeAreaView style={tw`flex-1 bg-page`}>
-      <TopBar monitor={monitor} hinge={hinge} onOpenSetup={openSetup} />
+      <TopBar
+        monitor={monitor}
+        hinge={hinge}
+        isExposed={topScreen === 'Main'}
+        onOpenSetup={openSetup}
+      />
       <MainLayout
         hinge={hinge}
         controller={controller}

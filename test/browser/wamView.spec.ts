@@ -141,6 +141,13 @@ test('an edit does not disturb another parameter’s automation', async () => {
   await expect.poll(getHostState).toMatchObject({ midGainDb: 5, sideGainDb: -20 });
 });
 
+test('keys typed into a field do not reach the host’s shortcuts', async () => {
+  const slot = await openPlugin();
+  await page.evaluate(() => (document.onkeydown = event => event.preventDefault()));
+  await typeGain(slot, 'Mid', '-6');
+  await expectGain(slot, 'Mid', '−6.0 dB');
+});
+
 test('two instances share presets and nothing else', async () => {
   const first = await openPlugin();
   const second = await openPlugin();

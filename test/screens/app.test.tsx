@@ -25,6 +25,7 @@ async function renderApp(options) {
     </Profiler>,
   );
   await act(flushPromises);
+  await act(() => jest.advanceTimersByTimeAsync(500));
   return { services, script, onRender };
 }
 

@@ -121,7 +121,10 @@ export function createMonitor(engine: AudioEngine, session: SessionStore): Monit
     engine.setOutputMuted(true);
     setClosed('opening');
 
-    const result = await startEngine(isCurrent);
+    const result = await startEngine(isCurrent).catch((): StartResult => ({
+      status: 'failed',
+      reason: 'systemError',
+    }));
     if (!isCurrent() || result.status === 'superseded') {
       return;
     }

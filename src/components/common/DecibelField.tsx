@@ -1,7 +1,16 @@
-import { Platform, type StyleProp, TextInput, View, type ViewStyle } from 'react-native';
+import { useEffect, useRef } from 'react';
+import {
+  type FocusEvent,
+  Platform,
+  type StyleProp,
+  TextInput,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import type { Notice } from '../../api/notices/Notice';
 import { type DecibelRange, formatDb, parseDb } from '../../api/processor/decibels';
 import { colors, tw } from '../theme';
+import { selectFocusedText } from './keyboard';
 
 // The keyboard must have a minus sign, which iOS number pads lack, in Safari too.
 const KEYBOARD_TYPE = Platform.select({
@@ -33,6 +42,22 @@ interface DecibelFieldProps {
 export function DecibelField(props: DecibelFieldProps) {
   const { name, valueDb, range, draft, onDraftChange, onCommit, onProblem, style } = props;
 
+  const inputRef = useRef<TextInput>(null);
+  const hasDraft = draft !== null;
+  // When a draft is discarded, the keyboard goes too.
+  useEffect(() => {
+    if (!hasDraft) {
+      inputRef.current?.blur();
+    }
+  }, [hasDraft]);
+
+  function beginDraft(event: FocusEvent) {
+    if (!draft?.isEdited) {
+      onDraftChange({ text: formatDb(valueDb), isEdited: false });
+      selectFocusedText(event);
+    }
+  }
+
   function commitDraft() {
     onDraftChange(null);
     if (!draft?.isEdited) {
@@ -56,14 +81,15 @@ export function DecibelField(props: DecibelFieldProps) {
   return (
     <View style={[tw`h-11`, style]}>
       <TextInput
+        ref={inputRef}
         aria-label={`${name} in dB`}
         value={draft?.text ?? formatDb(valueDb)}
-        onFocus={() => onDraftChange(draft ?? { text: formatDb(valueDb), isEdited: false })}
+        onFocus={beginDraft}
         onChangeText={text => onDraftChange({ text, isEdited: true })}
         onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onDraftChange(null)}
         // The return key blurs the field, which commits.
         onBlur={commitDraft}
-        autoFocus={draft !== null}
+        autoFocus={hasDraft}
         selectTextOnFocus={!draft?.isEdited}
         keyboardType={KEYBOARD_TYPE}
         keyboardAppearance="dark"

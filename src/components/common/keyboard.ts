@@ -1,11 +1,13 @@
 // Keyboard support that a browser needs; see keyboard.web.ts. On a phone the system moves the
 // focus and activates controls, so there is nothing to add.
 import type { RefObject } from 'react';
-import type { View } from 'react-native';
+import type { FocusEvent, View } from 'react-native';
 
 export const getRadioKeyboardProps: (onSelect: () => void) => object = () => ({});
 
 export const getSliderKeyboardProps: (onStep: (stepDb: number) => void) => object = () => ({});
+
+export const selectFocusedText: (event: FocusEvent) => void = () => {};
 
 export const useDialogKeyboard: (
   dialogRef: RefObject<View | null>,

@@ -4,7 +4,7 @@ import {
   useEffect,
   useEffectEvent,
 } from 'react';
-import type { View } from 'react-native';
+import type { FocusEvent, View } from 'react-native';
 
 const SLIDER_STEPS_DB: Record<string, number> = {
   ArrowUp: 1,
@@ -66,6 +66,17 @@ export function getSliderKeyboardProps(onStep: (stepDb: number) => void): object
   };
 }
 
+/** In a shadow root, react-native-web's `selectTextOnFocus` does nothing. */
+export function selectFocusedText(event: FocusEvent): void {
+  const input = event.target as unknown as HTMLInputElement;
+  const initialText = input.value;
+  input.select();
+  // A click places its caret after the focus event.
+  setTimeout(
+    () => getFocusedElement(input) === input && input.value === initialText && input.select(),
+  );
+}
+
 /** Keeps the focus in a dialog, closes it on Escape, and returns the focus afterwards. */
 export function useDialogKeyboard(dialogRef: RefObject<View | null>, onClose: () => void): void {
   const closeDialog = useEffectEvent(onClose);
@@ -75,7 +86,8 @@ export function useDialogKeyboard(dialogRef: RefObject<View | null>, onClose: ()
     const opener = getFocusedElement(dialog);
 
     function handleKeyDown(event: KeyboardEvent) {
-      if (event.key === 'Escape') {
+      // In a text field, Escape cancels that field's edit and no more.
+      if (event.key === 'Escape' && !(event.target instanceof HTMLInputElement)) {
         closeDialog();
       } else if (event.key === 'Tab') {
         event.preventDefault();
@@ -83,21 +95,26 @@ export function useDialogKeyboard(dialogRef: RefObject<View | null>, onClose: ()
       }
     }
 
-    // Removing the focused control drops the focus to the body, out of reach of the handler above.
-    const observer = new MutationObserver(() => {
+    // A control that is blurred or removed leaves the focus on the body, outside the dialog.
+    function reclaimFocus() {
       if (document.activeElement === document.body) {
         dialog.focus({ preventScroll: true });
       }
-    });
+    }
+
+    const listeners = new AbortController();
+    const { signal } = listeners;
+    const observer = new MutationObserver(reclaimFocus);
     observer.observe(dialog, { childList: true, subtree: true });
-    dialog.addEventListener('keydown', handleKeyDown);
+    dialog.addEventListener('focusout', () => setTimeout(reclaimFocus), { signal });
+    dialog.addEventListener('keydown', handleKeyDown, { signal });
     dialog.tabIndex = -1;
     dialog.style.outline = 'none';
     dialog.focus({ preventScroll: true });
 
     return () => {
       observer.disconnect();
-      dialog.removeEventListener('keydown', handleKeyDown);
+      listeners.abort();
       opener?.focus({ preventScroll: true });
     };
   }, [dialogRef]);

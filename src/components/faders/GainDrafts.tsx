@@ -19,3 +19,9 @@ export function useGainDraft(strip: StripId) {
     onDraftChange: (draft: Draft | null) => setDrafts(current => ({ ...current, [strip]: draft })),
   };
 }
+
+/** Returns a function that discards every half-typed gain. */
+export function useDiscardDrafts(): () => void {
+  const [, setDrafts] = use(DraftsContext);
+  return () => setDrafts(() => ({}));
+}

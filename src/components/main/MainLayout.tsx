@@ -10,6 +10,7 @@ import {
   isCompactWidth,
   ONE_ROW_MIN_WIDTH,
   type Size,
+  STRIP_HEIGHT,
 } from '../plugin/layout';
 import { PluginView } from '../plugin/PluginView';
 import { tw } from '../theme';
@@ -33,7 +34,11 @@ function getStyles({ width, height }: Size): Record<'content' | 'plugin' | 'imag
   }
 
   // Spare height lengthens vertical faders; with horizontal ones it enlarges the drawings.
-  const minHeight = isLandscape ? height : getUnscrolledHeight(width);
+  const landscapeHeight = width < ONE_ROW_MIN_WIDTH ? STRIP_HEIGHT : height;
+  const minHeight =
+    isLandscape && height < getUnscrolledHeight(width)
+      ? landscapeHeight
+      : getUnscrolledHeight(width);
   const maxImageHeight = (isCompactWidth(width) ? 0.7 : 0.5) * width;
   const imageHeight = Math.min(height - minHeight - IMAGE_MARGIN, maxImageHeight);
   return {

@@ -9,6 +9,7 @@ import type { Hinge } from '../../api/hinge/HingeService';
 import { splitAtHinge } from '../../api/hinge/splitAtHinge';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
+import { useDoubleTapGuard } from '../common/useDoubleTapGuard';
 import { useWindowRect } from '../hinge/useWindowRect';
 import { PairSymbol } from '../stereo/PairSymbol';
 import { tw } from '../theme';
@@ -30,13 +31,16 @@ function describeStream(stream: StreamInfo | null) {
 interface TopBarProps {
   monitor: Monitor;
   hinge: Hinge | null;
+  /** False while a sheet or another screen lies over the bar. */
+  isExposed: boolean;
   onOpenSetup: () => void;
 }
 
-export function TopBar({ monitor, hinge, onOpenSetup }: TopBarProps) {
+export function TopBar({ monitor, hinge, isExposed, onOpenSetup }: TopBarProps) {
   const { status, stream, isOutputMuted } = useStore(monitor.state);
   const [rect, measureProps] = useWindowRect();
   const split = rect && splitAtHinge(rect, hinge);
+  const isGuarded = useDoubleTapGuard(isExposed);
   const { route, format } = describeStream(stream);
 
   function toggleOutputMute() {
@@ -79,6 +83,7 @@ export function TopBar({ monitor, hinge, onOpenSetup }: TopBarProps) {
         label={isOutputMuted ? 'Output muted' : 'Output on'}
         icon={isOutputMuted ? 'speakerOff' : 'speakerOn'}
         tone={isOutputMuted ? 'danger' : 'plain'}
+        disabled={isOutputMuted && isGuarded}
         onPress={toggleOutputMute}
         style={tw`min-w-35`}
       />

@@ -4,7 +4,7 @@ import type { Notice } from '../../api/notices/Notice';
 import type { PluginController } from '../../api/PluginController';
 import type { InputNumbers } from '../../api/processor/channelLabels';
 import { tw } from '../theme';
-import { getArrangement, ONE_ROW_MIN_WIDTH, type Size } from './layout';
+import { getArrangement, isCompact, ONE_ROW_MIN_WIDTH, type Size } from './layout';
 import { ModeMenu } from './ModeMenu';
 import { RegularPanel } from './RegularPanel';
 import { StackedPanel } from './StackedPanel';
@@ -32,6 +32,10 @@ export function ControlPane(props: ControlPaneProps) {
   const { controller, onOpenPresets, size, hasMeterPairs } = props;
   const [isModeMenuOpen, setIsModeMenuOpen] = useState(false);
   const arrangement = getArrangement(size, hasMeterPairs);
+
+  if (isModeMenuOpen && !isCompact(arrangement)) {
+    setIsModeMenuOpen(false);
+  }
 
   function renderPanel() {
     const panelProps = { controller, hasMeterPairs };

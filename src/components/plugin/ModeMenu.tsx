@@ -25,6 +25,8 @@ export function ModeMenu({ parameters, onClose }: ModeMenuProps) {
       style={tw`absolute inset-0 items-start p-1`}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={tw`absolute inset-0`} />
+      {/* This keeps the menu below its button where there is room, so a second tap closes it. */}
+      <View style={tw`h-13 shrink`} />
       <ModeRadios
         parameters={parameters}
         onSelected={onClose}

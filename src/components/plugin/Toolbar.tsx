@@ -4,7 +4,7 @@ import type { PluginController } from '../../api/PluginController';
 import { MODE_LABELS } from '../../api/processor/ProcessorState';
 import { Button } from '../common/Button';
 import { tw } from '../theme';
-import { type Arrangement, ONE_ROW_MIN_WIDTH } from './layout';
+import { type Arrangement, isCompact, ONE_ROW_MIN_WIDTH } from './layout';
 import { ModeRadios } from './ModeRadios';
 import { ParameterToggle } from './ParameterToggle';
 import { PresetButton } from './PresetButton';
@@ -25,12 +25,12 @@ export function Toolbar({
   onOpenPresets,
 }: ToolbarProps) {
   const mode = useStore(controller.parameters.state, state => state.mode);
-  const isCompact = arrangement === 'stacked' || arrangement === 'strip';
-  const hasTwoRows = !isCompact && width < ONE_ROW_MIN_WIDTH;
+
+  const hasTwoRows = !isCompact(arrangement) && width < ONE_ROW_MIN_WIDTH;
 
   return (
     <View style={tw.style('flex-row gap-1.5', hasTwoRows && 'flex-wrap')}>
-      {isCompact ? (
+      {isCompact(arrangement) ? (
         <Button
           label={`Mode: ${MODE_LABELS[mode]}`}
           text={MODE_LABELS[mode]}

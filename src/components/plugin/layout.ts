@@ -7,6 +7,7 @@ const REGULAR_MIN_SIZE: Size = { width: 400, height: 260 };
 const STACKED_MIN_HEIGHT = 444;
 const TALL_MIN_HEIGHT = 490;
 const STRIP_MIN_WIDTH = 480;
+export const STRIP_HEIGHT = 240;
 const TALL_PANE_MIN_WIDTH = 290;
 
 /** From this width the Regular toolbar is one row, and a strip's buttons fit beside its fader. */
@@ -27,6 +28,10 @@ export function getArrangement({ width, height }: Size, hasMeterPairs: boolean):
     return width >= STRIP_MIN_WIDTH ? 'strip' : 'stacked';
   }
   return width >= ONE_ROW_MIN_WIDTH && height < STACKED_MIN_HEIGHT ? 'short' : 'tall';
+}
+
+export function isCompact(arrangement: Arrangement): boolean {
+  return arrangement === 'stacked' || arrangement === 'strip';
 }
 
 export function isCompactWidth(width: number): boolean {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../common/Button';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { SheetBody } from '../common/SheetBody';
+import { useDoubleTapGuard } from '../common/useDoubleTapGuard';
 import { tw } from '../theme';
 
 interface PresetFormProps {
@@ -24,6 +25,8 @@ export function PresetForm({
 }: PresetFormProps) {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<string | null>(null);
+
+  const isGuarded = useDoubleTapGuard(true);
 
   async function submitForm() {
     if (isSubmitting) {
@@ -47,6 +50,7 @@ export function PresetForm({
         <Button
           label={submitLabel}
           tone={isDestructive ? 'danger' : 'primary'}
+          disabled={isDestructive && isGuarded}
           aria-busy={isSubmitting}
           onPress={submitForm}
           style={tw`flex-1`}

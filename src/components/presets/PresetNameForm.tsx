@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { selectFocusedText } from '../common/keyboard';
 import { Text } from '../common/Text';
 import { colors, tw } from '../theme';
 import { PresetForm } from './PresetForm';
@@ -28,8 +29,10 @@ export function PresetNameForm({ initialName, onSubmit, onClose }: PresetNameFor
             // The field keeps the focus, so that a refused name can be corrected at once.
             submitBehavior="submit"
             blurOnSubmit={false}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
+            onFocus={selectFocusedText}
             autoFocus
-            selectTextOnFocus={initialName !== ''}
+            selectTextOnFocus
             autoComplete="off"
             enterKeyHint="done"
             keyboardAppearance="dark"

@@ -16,7 +16,8 @@ export function selectMode(scope, name) {
 }
 
 export async function typeGain(scope, strip, text) {
-  await getReadout(scope, strip).fill(text);
+  await getReadout(scope, strip).click({ delay: 30 });
+  await getReadout(scope, strip).pressSequentially(text);
   await getReadout(scope, strip).press('Enter');
 }
 

@@ -8,7 +8,7 @@ import { serveDirectory } from './serveDirectory';
 export { expect };
 
 export const test = base.extend({
-  /** Serves dist/, so the app runs from the sub-folder /web/ and the plugin from /wam/. */
+  /** Serves dist/, so the app runs from the subdirectory /web/ and the plugin from /wam/. */
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   async server({}, provide) {
     const server = await serveDirectory('dist');
