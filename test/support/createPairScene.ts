@@ -3,7 +3,7 @@ import { MID_PATTERNS } from '../../src/api/pair/pickup';
 import { createNoise, createRandom, toLinear } from './signals';
 
 export const SCENE_SAMPLE_RATE = 8000;
-export const SCENE_BLOCK_FRAMES = 200;
+const SCENE_BLOCK_FRAMES = 200;
 const BLOCK_SECONDS = SCENE_BLOCK_FRAMES / SCENE_SAMPLE_RATE;
 const TABLE_LENGTH = 1 << 20;
 /** The share of its energy that a room with a reverberation time of 0.5 s keeps for one block. */

@@ -11,7 +11,7 @@ export const MODE_LABELS: Record<Mode, string> = {
 };
 
 export const GAIN_RANGE = { minDb: -48, maxDb: 24 } as const;
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 const GainSchema = v.pipe(v.number(), v.minValue(GAIN_RANGE.minDb), v.maxValue(GAIN_RANGE.maxDb));
 
