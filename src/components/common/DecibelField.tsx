@@ -10,7 +10,7 @@ import {
 import type { Notice } from '../../api/notices/Notice';
 import { type DecibelRange, formatDb, parseDb } from '../../api/processor/decibels';
 import { colors, tw } from '../theme';
-import { selectFocusedText } from './keyboard';
+import { selectFocusedText, SELECTS_TEXT_NATIVELY } from './keyboard';
 
 // The keyboard must have a minus sign, which iOS number pads lack, in Safari too.
 const KEYBOARD_TYPE = Platform.select({
@@ -90,7 +90,7 @@ export function DecibelField(props: DecibelFieldProps) {
         // The return key blurs the field, which commits.
         onBlur={commitDraft}
         autoFocus={hasDraft}
-        selectTextOnFocus={!draft?.isEdited}
+        selectTextOnFocus={SELECTS_TEXT_NATIVELY && !draft?.isEdited}
         keyboardType={KEYBOARD_TYPE}
         keyboardAppearance="dark"
         enterKeyHint="done"

@@ -7,6 +7,8 @@ export const getRadioKeyboardProps: (onSelect: () => void) => object = () => ({}
 
 export const getSliderKeyboardProps: (onStep: (stepDb: number) => void) => object = () => ({});
 
+export const SELECTS_TEXT_NATIVELY = true;
+
 export const selectFocusedText: (event: FocusEvent) => void = () => {};
 
 export const useDialogKeyboard: (

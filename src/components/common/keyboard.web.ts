@@ -66,7 +66,12 @@ export function getSliderKeyboardProps(onStep: (stepDb: number) => void): object
   };
 }
 
-/** In a shadow root, react-native-web's `selectTextOnFocus` does nothing. */
+/**
+ * `selectFocusedText` replaces react-native-web's `selectTextOnFocus`, which does nothing in a
+ * shadow root and elsewhere can select, and so lose, the first character typed.
+ */
+export const SELECTS_TEXT_NATIVELY = false;
+
 export function selectFocusedText(event: FocusEvent): void {
   const input = event.target as unknown as HTMLInputElement;
   const initialText = input.value;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { selectFocusedText } from '../common/keyboard';
+import { selectFocusedText, SELECTS_TEXT_NATIVELY } from '../common/keyboard';
 import { Text } from '../common/Text';
 import { colors, tw } from '../theme';
 import { PresetForm } from './PresetForm';
@@ -32,7 +32,7 @@ export function PresetNameForm({ initialName, onSubmit, onClose }: PresetNameFor
             onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
             onFocus={selectFocusedText}
             autoFocus
-            selectTextOnFocus
+            selectTextOnFocus={SELECTS_TEXT_NATIVELY}
             autoComplete="off"
             enterKeyHint="done"
             keyboardAppearance="dark"
