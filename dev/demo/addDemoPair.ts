@@ -21,9 +21,11 @@ export function addDemoPair(real: MediaDevices, settings: DemoSettingsStore): Me
       const context = new AudioContext();
       destination = new MediaStreamAudioDestinationNode(context);
       createDemoScene(context, settings).connect(destination);
+      // A context created before the first click or key press starts suspended.
+      for (const eventName of ['pointerup', 'keydown']) {
+        window.addEventListener(eventName, () => context.resume(), { capture: true });
+      }
     }
-    // A context created before the first click starts suspended.
-    void (destination.context as AudioContext).resume();
     return destination.stream.clone();
   }
 

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { getPeakDb } from '../support/measurements';
 import { recordOutput } from './support/audioProbe';
 import { clickButtons, getButton, getSlider, readBarDb, waitForMeters } from './support/controls';
@@ -12,16 +13,35 @@ async function openDemo(createPage, devUrl) {
   return page;
 }
 
-test('a first run with no microphone opens in Decode on the demo pair', async ({
+/** Resolves when the browser has refused to start audio. Any query of the page would count as a click. */
+async function openWithoutMicrophone(createPage, devUrl) {
+  const page = await createPage({ microphone: null, permissions: [] });
+  await page.addInitScript(() => (navigator.mediaDevices.enumerateDevices = async () => []));
+  const refusal = page.waitForEvent('console', {
+    predicate: message => message.text().includes('not allowed to start'),
+    timeout: 60_000,
+  });
+  await page.goto(devUrl, { waitUntil: 'commit' });
+  await refusal;
+  return page;
+}
+
+test('a first run with no microphone meters the demo pair in Decode after one click', async ({
   createPage,
   devUrl,
 }) => {
-  const page = await createPage({ microphone: null, permissions: [] });
-  await page.addInitScript(() => (navigator.mediaDevices.enumerateDevices = async () => []));
-  await page.goto(devUrl);
+  const page = await openWithoutMicrophone(createPage, devUrl);
+  await setTimeout(3000);
+  await clickButtons(page, 'Output muted');
   await waitForMeters(page);
   await expect(page.getByRole('banner')).toContainText('Demo pair');
   await expect(page.getByRole('radio', { name: 'Decode' })).toBeChecked();
+});
+
+test('a click while the audio is still opening starts it too', async ({ createPage, devUrl }) => {
+  const page = await openWithoutMicrophone(createPage, devUrl);
+  await page.mouse.click(600, 130);
+  await waitForMeters(page);
 });
 
 test('the pair check mends crossed leads and a reversed side, and the left ear ends up louder', async ({

@@ -187,7 +187,13 @@ export class AudioGraph {
       signal.addEventListener('abort', () => resolve('systemError'));
       setTimeout(() => resolve('systemError'), START_TIMEOUT_MS);
       setTimeout(() => {
-        if (context.state === 'suspended' && !navigator.userActivation.hasBeenActive) {
+        if (context.state !== 'suspended' || context.currentTime > 0 || signal.aborted) {
+          return;
+        }
+        if (navigator.userActivation.hasBeenActive) {
+          // The first click came just after the context was created.
+          context.resume().catch(() => resolve('systemError'));
+        } else {
           resolve('gestureRequired');
         }
       }, AUTOPLAY_TIMEOUT_MS);
