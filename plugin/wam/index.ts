@@ -1,6 +1,6 @@
 // The Web Audio Module's entry point.
 import { WebAudioModule } from '@webaudiomodules/sdk';
-import { SAMPLE_RATE_RANGE } from '../../src/api/engine/AudioEngine';
+import { isSupportedSampleRate, SAMPLE_RATE_RANGE } from '../../src/api/engine/AudioEngine';
 import { createBriefNotices } from '../../src/api/notices/createBriefNotices';
 import type { PluginController } from '../../src/api/PluginController';
 import { createPresets } from '../../src/api/presets/createPresets';
@@ -50,8 +50,8 @@ export default class TwolobeModule extends WebAudioModule<TwolobeNode> {
 
   override async createAudioNode(initialState?: unknown): Promise<TwolobeNode> {
     const { sampleRate, audioWorklet } = this.audioContext;
-    const { min, max } = SAMPLE_RATE_RANGE;
-    if (sampleRate < min || sampleRate > max) {
+    if (!isSupportedSampleRate(sampleRate)) {
+      const { min, max } = SAMPLE_RATE_RANGE;
       throw new RangeError(`Twolobe needs a sampleRate from ${min} to ${max}, not ${sampleRate}`);
     }
     const [wasmBytes] = await Promise.all([

@@ -1,7 +1,7 @@
 import {
   DEFAULT_DEVICE_ID,
   type DeviceLossReason,
-  SAMPLE_RATE_RANGE,
+  isSupportedSampleRate,
   type StartFailure,
   type StreamInfo,
 } from '../../src/api/engine/AudioEngine';
@@ -92,7 +92,7 @@ export class AudioGraph {
     const track = await this.captureInput(input?.deviceId ?? request.inputId);
     const granted: MediaTrackSettings & { latency?: number } = track.getSettings();
     const { sampleRate, channelCount = 2, latency: inputLatency = 0 } = granted;
-    if (sampleRate && (sampleRate < SAMPLE_RATE_RANGE.min || sampleRate > SAMPLE_RATE_RANGE.max)) {
+    if (sampleRate && !isSupportedSampleRate(sampleRate)) {
       return 'unsupportedFormat';
     }
 
@@ -149,7 +149,7 @@ export class AudioGraph {
     return isStreamConnected(stream, devices) ? stream : 'deviceMissing';
   }
 
-  /** The default is opened by its own id, so that the system does not move the stream with it. */
+  /** Returns undefined for a missing device, and for a default that the browser does not identify. */
   private async findDevice(kind: MediaDeviceKind, id: string) {
     const infos = await this.watcher.enumerateDevices();
     return id === DEFAULT_DEVICE_ID

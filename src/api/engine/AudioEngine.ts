@@ -7,6 +7,10 @@ export const DEFAULT_DEVICE_ID = '';
 
 export const SAMPLE_RATE_RANGE = { min: 8000, max: 384_000 };
 
+export function isSupportedSampleRate(sampleRate: number): boolean {
+  return sampleRate >= SAMPLE_RATE_RANGE.min && sampleRate <= SAMPLE_RATE_RANGE.max;
+}
+
 /** `builtIn` is the device's own microphone or speaker. `unknown` where the system does not tell. */
 export const DEVICE_KINDS = ['builtIn', 'wired', 'usb', 'bluetooth', 'unknown'] as const;
 export type DeviceKind = (typeof DEVICE_KINDS)[number];

@@ -25,6 +25,13 @@ export type MonitorStatus =
   | 'interrupted'
   | StartFailure;
 
+const NON_RETRYABLE_STATUSES: MonitorStatus[] = [
+  'opening',
+  'awaitingPermission',
+  'running',
+  'permissionDenied',
+];
+
 export interface MonitorState {
   status: MonitorStatus;
   /** Null unless `status` is 'running'. */
@@ -151,8 +158,7 @@ export function createMonitor(engine: AudioEngine, session: SessionStore): Monit
   }
 
   function retryIfFailed() {
-    const busyStatuses: MonitorStatus[] = ['opening', 'awaitingPermission', 'running'];
-    if (!busyStatuses.includes(getStatus()) && getStatus() !== 'permissionDenied') {
+    if (!NON_RETRYABLE_STATUSES.includes(getStatus())) {
       void connect();
     }
   }

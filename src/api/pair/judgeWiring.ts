@@ -1,6 +1,6 @@
 import type { PairStatistics } from '../meters/MeterFrame';
 import type { StepRecording } from './createStepRecorder';
-import { averageStatistics, getTotalEnergy } from './pairStatistics';
+import { averageStatistics } from './pairStatistics';
 import type { Wiring } from './Wiring';
 
 const MIN_RISE_DB = 3;
@@ -94,8 +94,9 @@ function hasCrossProductRisen(front: StepRecording, left: StepRecording): boolea
 
 export function hasIdenticalInputs({ soundFrames }: StepRecording): boolean {
   const mean = averageStatistics(soundFrames);
-  const differenceEnergy = getTotalEnergy(mean) - 2 * mean.crossProduct;
-  return differenceEnergy < IDENTICAL_ENERGY_RATIO * getTotalEnergy(mean);
+  const totalEnergy = mean.energyA + mean.energyB;
+  const differenceEnergy = totalEnergy - 2 * mean.crossProduct;
+  return differenceEnergy < IDENTICAL_ENERGY_RATIO * totalEnergy;
 }
 
 /**

@@ -9,7 +9,3 @@ export function averageStatistics(frames: readonly PairStatistics[]): PairStatis
     crossProduct: getMean('crossProduct'),
   };
 }
-
-export function getTotalEnergy({ energyA, energyB }: PairStatistics): number {
-  return energyA + energyB;
-}

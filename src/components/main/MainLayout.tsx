@@ -20,6 +20,14 @@ const IMAGE_MIN_WIDTH = 152;
 const IMAGE_MAX_WIDTH = 380;
 const IMAGE_MIN_HEIGHT = 210;
 
+function getPluginMinHeight({ width, height }: Size): number {
+  const unscrolledHeight = getUnscrolledHeight(width);
+  if (width <= height || height >= unscrolledHeight) {
+    return unscrolledHeight;
+  }
+  return width < ONE_ROW_MIN_WIDTH ? STRIP_HEIGHT : height;
+}
+
 function getStyles({ width, height }: Size): Record<'content' | 'plugin' | 'image', ViewStyle> {
   const isLandscape = width > height;
   const spareWidth = width - ONE_ROW_MIN_WIDTH - IMAGE_MARGIN;
@@ -34,11 +42,7 @@ function getStyles({ width, height }: Size): Record<'content' | 'plugin' | 'imag
   }
 
   // Spare height lengthens vertical faders; with horizontal ones it enlarges the drawings.
-  const landscapeHeight = width < ONE_ROW_MIN_WIDTH ? STRIP_HEIGHT : height;
-  const minHeight =
-    isLandscape && height < getUnscrolledHeight(width)
-      ? landscapeHeight
-      : getUnscrolledHeight(width);
+  const minHeight = getPluginMinHeight({ width, height });
   const maxImageHeight = (isCompactWidth(width) ? 0.7 : 0.5) * width;
   const imageHeight = Math.min(height - minHeight - IMAGE_MARGIN, maxImageHeight);
   return {
